@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { TIME_ZONES } from '../vocabulary';
+import { id, latitude, line, longitude } from './common';
+
+export const city = z.object({
+  id: z.string(),
+  name: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  timeZone: z.enum(TIME_ZONES),
+});
+export type City = z.infer<typeof city>;
+
+export const university = z.object({ id: z.string(), name: z.string(), shortName: z.string(), cityId: z.string() });
+export type University = z.infer<typeof university>;
+
+export const artist = z.object({ id: z.string(), name: z.string(), following: z.boolean() });
+export type Artist = z.infer<typeof artist>;
+
+export const addressMatch = z.object({ label: z.string(), lat: z.number(), lng: z.number(), cityId: z.string() });
+export type AddressMatch = z.infer<typeof addressMatch>;
+
+// A city's time zone follows from where it is.
+export const cityInput = z.object({ name: line({ min: 2, max: 60 }), lat: latitude, lng: longitude });
+export type CityInput = z.infer<typeof cityInput>;
+
+export const universityInput = z.object({
+  name: line({ min: 2, max: 120 }),
+  shortName: line({ min: 1, max: 20 }),
+  cityId: id,
+});
+export type UniversityInput = z.infer<typeof universityInput>;
+
+export const artistInput = z.object({ name: line({ min: 1, max: 80 }) });
+export type ArtistInput = z.infer<typeof artistInput>;

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import type { FieldFaults } from '../problems';
+import { LIMITS, NIGHT_STATUSES, NIGHT_TYPES } from '../vocabulary';
+import { artistInput } from './catalog';
+import { bothCoordinates, id, latitude, line, longitude, paragraph } from './common';
+
+/** An instant when it has an offset, and the venue's wall clock when it has none. */
+const moment = z
+  .string()
+  .trim()
+  .overwrite((text) => text.replace(' ', 'T').replace(/(T\d\d:\d\d)(?=[Z+-]|$)/, '$1:00'))
+  .check(z.iso.datetime({ offset: true, local: true }))
+  .regex(/^2\d{3}-.{14}(\.\d{1,9})?(Z|[+-]\d\d:\d\d)?$/);
+
+const nightFields = z.object({
+  title: line(LIMITS.title),
+  type: z.enum(NIGHT_TYPES).nullish(),
+  posterUrl: z.string().max(200).nullish(),
+  venueName: line({ min: 1, max: 80 }).nullish(),
+  address: line({ min: 0, max: 200 }).nullish(),
+  lat: latitude.nullish(),
+  lng: longitude.nullish(),
+  startAt: moment.nullish(),
+  endAt: moment.nullish(),
+  weekly: z.boolean().optional(),
+  universityIds: z.array(id).max(200).optional(),
+  lineup: z
+    .array(z.union([z.object({ artistId: id }), artistInput]))
+    .max(LIMITS.lineup)
+    .optional(),
+  status: z.enum(['draft', 'published']).optional(),
+});
+
+export const nightChanges = nightFields.partial().superRefine(bothCoordinates);
+export type NightChanges = z.infer<typeof nightChanges>;
+
+/** Sending the same `requestKey` again updates the night that it first made, so a retry never publishes twice. */
+export const newNight = nightFields.extend({ requestKey: id.optional() }).superRefine(bothCoordinates);
+export type NewNight = z.infer<typeof newNight>;
+
+const NEEDED_TO_PUBLISH = ['posterUrl', 'type', 'venueName', 'lat', 'startAt'] as const;
+
+export function missingToPublish(night: Partial<Record<(typeof NEEDED_TO_PUBLISH)[number], unknown>>): FieldFaults {
+  const missing = NEEDED_TO_PUBLISH.filter((field) => night[field] === undefined || night[field] === null);
+  return Object.fromEntries(missing.map((field) => [field, 'required']));
+}
+
+export const reportInput = z.object({ reason: paragraph(LIMITS.reportReason) });
+
+export const report = z.object({
+  id: z.string(),
+  nightId: z.string(),
+  nightTitle: z.string(),
+  nightStatus: z.enum(NIGHT_STATUSES),
+  reason: z.string(),
+  status: z.enum(['open', 'resolved']),
+});
+export type Report = z.infer<typeof report>;

@@ -1,0 +1,54 @@
+// Free of zod, so that the app's first screen can import it without loading the schemas.
+
+export const NIGHT_TYPES = [
+  'party',
+  'academic_night',
+  'clubbing',
+  'dj_set',
+  'concert',
+  'disco_bar',
+  'course_dinner',
+  'academic_week',
+  'festival',
+  'street_festival',
+  'village_festival',
+  'barbecue',
+  'bonfire',
+  'samba',
+] as const;
+export type NightType = (typeof NIGHT_TYPES)[number];
+
+export const SECTIONS = ['now', 'later', 'tonight', 'weekend'] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export const NIGHT_STATUSES = ['draft', 'published', 'hidden', 'deleted'] as const;
+export type NightStatus = (typeof NIGHT_STATUSES)[number];
+
+export const ROLES = ['student', 'organizer', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const TIME_ZONES = ['Europe/Lisbon', 'Atlantic/Madeira', 'Atlantic/Azores'] as const;
+export type TimeZone = (typeof TIME_ZONES)[number];
+
+export const OPTIONAL_ALERT_KINDS = ['artist_nearby', 'friend_request', 'friend_going'] as const;
+export const ALERT_KINDS = [...OPTIONAL_ALERT_KINDS, 'night_changed', 'night_cancelled'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const APP_NAME = 'Nightlife Guide';
+export const API_PREFIX = '/api/v1';
+export const APP_REDIRECT_URI = 'nightlife://auth';
+
+export const LIMITS = {
+  minimumAge: 16,
+  displayName: { min: 2, max: 40 },
+  title: { min: 3, max: 80 },
+  password: { min: 10, max: 200 },
+  reportReason: 300,
+  lineup: 30,
+  nightHours: 24,
+  posterBytes: 10 * 1024 * 1024,
+  page: { usual: 30, max: 100 },
+  peopleQuery: 2,
+  watchedNights: 200,
+  nearbyKm: 50,
+} as const;
