@@ -1,0 +1,44 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Pool } from 'pg';
+import { sqlState } from './failures';
+
+/** The database or a transaction on it. Inside a transaction use only `tx`: the embedded database would deadlock. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  /** Set on PostgreSQL, where several servers may share the data. */
+  pool?: Pool;
+  /** Upkeep that PostgreSQL does by itself and the embedded database does not. */
+  maintain?: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+const DEADLOCK = '40P01';
+
+/** Runs `work` in a transaction, again if PostgreSQL ends it to break a deadlock. */
+export async function transact<Result>(db: Db, work: (tx: Db) => Promise<Result>, triesLeft = 4): Promise<Result> {
+  try {
+    return await db.transaction(work);
+  } catch (error) {
+    if (sqlState(error) !== DEADLOCK || triesLeft === 1) throw error;
+    return transact(db, work, triesLeft - 1);
+  }
+}
+
+/** Holds a named lock, across servers, until the transaction ends. */
+export async function lockNamed(tx: Db, name: string) {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}
+
+/** Like `inArray`, with one parameter however long the list is. */
+export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The row that a statement is certain to return. */
+export function only<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('Expected a row');
+  return row;
+}

@@ -1,0 +1,52 @@
+import { searchText } from '@nightlife/contract';
+import { foldText } from '@nightlife/contract/search-text';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from '@/database/database';
+import { artistFollows, artists } from '@/database/schema';
+import type { Context } from '@/server/context';
+import type { SomeHandlers } from '@/server/handlers';
+import { decodeCursor, pageOf } from '@/server/paging';
+import { found } from '@/server/problem';
+import { artistFields, isFollowedBy } from './artist-fields';
+
+const nameCursor = z.tuple([searchText]);
+
+async function findArtist(db: Db, viewerId: string, id: string) {
+  const [artist] = await db.select(artistFields(viewerId)).from(artists).where(eq(artists.id, id));
+  return found(artist, 'artist');
+}
+
+export function artistRoutes({ db }: Context) {
+  return {
+    async listArtists({ viewer, query: { q = '', following, cursor, limit } }) {
+      const after = decodeCursor(cursor, nameCursor);
+      const words = foldText(q)
+        .split(' ')
+        .map((word) => sql`strpos(${artists.searchName}, ${word}) > 0`);
+      const rows = await db
+        .select({ ...artistFields(viewer.id), searchName: artists.searchName })
+        .from(artists)
+        .where(
+          and(...words, following ? isFollowedBy(viewer.id) : undefined, after && gt(artists.searchName, after[0])),
+        )
+        .orderBy(artists.searchName)
+        .limit(limit + 1);
+      return pageOf(rows, limit, (artist) => [artist.searchName]);
+    },
+
+    readArtist: ({ viewer, params }) => findArtist(db, viewer.id, params.id),
+
+    async followArtist({ viewer, params }) {
+      await findArtist(db, viewer.id, params.id);
+      await db.insert(artistFollows).values({ artistId: params.id, userId: viewer.id }).onConflictDoNothing();
+    },
+
+    async unfollowArtist({ viewer, params }) {
+      await findArtist(db, viewer.id, params.id);
+      await db
+        .delete(artistFollows)
+        .where(and(eq(artistFollows.artistId, params.id), eq(artistFollows.userId, viewer.id)));
+    },
+  } satisfies SomeHandlers;
+}

@@ -1,0 +1,48 @@
+const english = {
+  lang: 'en',
+  'sign-in': 'Sign in',
+  'sign-up': 'Create account',
+  recover: 'Recover account',
+  forgot: 'Forgot your password?',
+  username: 'Username',
+  usernameHint: 'Only you see it. 3 to 32 letters, digits, dots, dashes or underscores.',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least 10 characters.',
+  recoveryCode: 'Recovery code',
+  saveCode: 'Save your recovery code',
+  saveCodeWhy: 'It is the only way back in if you forget your password, and it is shown only now.',
+  continue: 'Continue',
+  badUsername: 'The username needs 3 to 32 letters without accents, digits, dots, dashes or underscores.',
+  badPassword: 'The password needs 10 to 200 characters.',
+  wrong: 'The username or password is wrong.',
+  wrongCode: 'The username or recovery code is wrong.',
+  taken: 'That username is taken.',
+  paused: 'Too many failed attempts. Try again in 15 minutes.',
+};
+
+const portuguese: typeof english = {
+  lang: 'pt-PT',
+  'sign-in': 'Entrar',
+  'sign-up': 'Criar conta',
+  recover: 'Recuperar conta',
+  forgot: 'Esqueceste-te da palavra-passe?',
+  username: 'Nome de utilizador',
+  usernameHint: 'Só tu o vês. 3 a 32 letras, algarismos, pontos, hífenes ou traços baixos.',
+  password: 'Palavra-passe',
+  newPassword: 'Nova palavra-passe',
+  passwordHint: 'Pelo menos 10 caracteres.',
+  recoveryCode: 'Código de recuperação',
+  saveCode: 'Guarda o teu código de recuperação',
+  saveCodeWhy: 'É a única forma de voltares a entrar se te esqueceres da palavra-passe, e só aparece agora.',
+  continue: 'Continuar',
+  badUsername:
+    'O nome de utilizador precisa de 3 a 32 letras sem acentos, algarismos, pontos, hífenes ou traços baixos.',
+  badPassword: 'A palavra-passe precisa de 10 a 200 caracteres.',
+  wrong: 'O nome de utilizador ou a palavra-passe estão errados.',
+  wrongCode: 'O nome de utilizador ou o código de recuperação estão errados.',
+  taken: 'Esse nome de utilizador já existe.',
+  paused: 'Demasiadas tentativas falhadas. Tenta de novo daqui a 15 minutos.',
+};
+
+export const textFor = (lang = 'pt') => (lang.toLowerCase().startsWith('pt') ? portuguese : english);

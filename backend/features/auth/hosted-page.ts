@@ -1,0 +1,119 @@
+import { API_PREFIX, APP_NAME, type SignInMode, type SignInRequest } from '@nightlife/contract';
+import { html, raw } from 'hono/html';
+import { PAGE_STYLE } from './hosted-page-style';
+import { textFor } from './hosted-page-text';
+import { siteOf } from './redirects';
+
+// An `html` template escapes every value that is not itself a template.
+type Markup = ReturnType<typeof html>;
+
+export type FormMistake = 'badUsername' | 'badPassword' | 'wrong' | 'taken' | 'paused';
+
+interface FailedForm {
+  mistake: FormMistake;
+  username: string;
+  recoveryCode: string;
+}
+
+export function pageHeaders(redirect: URL) {
+  // Browsers apply form-action to the redirect that follows the form too.
+  const target = redirect.protocol.startsWith('http') ? siteOf(redirect) : redirect.protocol;
+  return {
+    'content-security-policy': `default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self' ${target}; frame-ancestors 'none'; base-uri 'none'`,
+    'referrer-policy': 'no-referrer',
+  };
+}
+
+function page(lang: string, title: string, content: Markup): string {
+  return String(
+    html`<!doctype html>
+      <html lang="${lang}">
+        <head>
+          <meta charset="utf-8" />
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <title>${title} · ${APP_NAME}</title>
+          <style>
+            ${raw(PAGE_STYLE)}
+          </style>
+        </head>
+        <body>
+          <header>${APP_NAME}</header>
+          <main>${content}</main>
+        </body>
+      </html>`,
+  );
+}
+
+function field(name: string, label: string, attributes: Markup, hint?: string): Markup {
+  return html`<label for="${name}">${label}</label>
+    <input
+      id="${name}"
+      name="${name}"
+      required
+      autocapitalize="none"
+      spellcheck="false"
+      ${attributes}
+      ${hint ? html`aria-describedby="${name}-hint"` : ''}
+    />
+    ${hint ? html`<small id="${name}-hint">${hint}</small>` : ''}`;
+}
+
+export function formPage(mode: SignInMode, flow: SignInRequest, failed?: FailedForm): string {
+  const text = textFor(flow.lang);
+  const link = (to: SignInMode, label: string = text[to]) =>
+    html`<a
+      href="${API_PREFIX}/auth/sign-in?${new URLSearchParams({ ...flow, mode: to }).toString()}"
+      ${to === mode ? html`aria-current="page"` : ''}
+      >${label}</a
+    >`;
+  const mistake = failed && text[mode === 'recover' && failed.mistake === 'wrong' ? 'wrongCode' : failed.mistake];
+
+  const fields = [
+    ...Object.entries(flow).map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`),
+    field(
+      'username',
+      text.username,
+      html`autocomplete="username" value="${failed?.username}"`,
+      mode === 'sign-up' ? text.usernameHint : undefined,
+    ),
+    mode === 'recover'
+      ? field('recoveryCode', text.recoveryCode, html`autocomplete="off" value="${failed?.recoveryCode}"`)
+      : '',
+    mode === 'sign-in'
+      ? field('password', text.password, html`type="password" autocomplete="current-password"`)
+      : field(
+          'password',
+          mode === 'recover' ? text.newPassword : text.password,
+          html`type="password" autocomplete="new-password"`,
+          text.passwordHint,
+        ),
+  ];
+
+  return page(
+    text.lang,
+    text[mode],
+    html`<nav>${link('sign-in')}${link('sign-up')}</nav>
+      <section>
+        <h1>${text[mode]}</h1>
+        ${mistake ? html`<p role="alert">${mistake}</p>` : ''}
+        <form method="post" action="${API_PREFIX}/auth/${mode}">
+          ${fields}<button class="button">${text[mode]}</button>
+        </form>
+      </section>
+      ${mode === 'sign-in' ? link('recover', text.forgot) : ''}`,
+  );
+}
+
+export function recoveryCodePage(flow: SignInRequest, recoveryCode: string, continueUrl: string): string {
+  const text = textFor(flow.lang);
+  return page(
+    text.lang,
+    text.saveCode,
+    html`<section>
+      <h1>${text.saveCode}</h1>
+      <p>${text.saveCodeWhy}</p>
+      <code id="recovery-code">${recoveryCode}</code>
+      <a class="button" href="${continueUrl}">${text.continue}</a>
+    </section>`,
+  );
+}

@@ -1,0 +1,73 @@
+import type { Role } from '@nightlife/contract';
+import DataLoader from 'dataloader';
+import { and, between, eq, gt, sql } from 'drizzle-orm';
+import type { SelectedFields } from 'drizzle-orm/pg-core';
+import type { Db } from '@/database/database';
+import { sessions, users } from '@/database/schema';
+import { SESSION_MS } from './sessions';
+
+/** The person behind a request, as they are in the database at that moment. */
+export interface Viewer {
+  id: string;
+  sessionHash: string;
+  onboarded: boolean;
+  role: Role;
+  universityId: string | null;
+  cityId: string | null;
+}
+
+export type ViewerLookup<Found extends Viewer = Viewer> = (sessionHash: string) => Promise<Found | undefined>;
+
+const TOUCH_AFTER_MS = 60 * 60_000;
+
+const viewerFields = {
+  id: users.id,
+  sessionHash: sessions.tokenHash,
+  onboarded: sql<boolean>`${users.birthDate} is not null`,
+  role: users.role,
+  universityId: users.universityId,
+  cityId: users.cityId,
+};
+
+/** One statement that finds the viewers of many sessions, with any `extra` fields, and records the sessions' use. */
+export function prepareViewerQuery<Extra extends object>(db: Db, name: string, extra: SelectedFields) {
+  const asked = sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`;
+  const expiry = sql`${sql.placeholder('expiry')}`;
+  const touch = db
+    .update(sessions)
+    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
+    .where(and(asked, between(sessions.lastUsedAt, expiry, sql`${sql.placeholder('touchBefore')}`)))
+    .returning({ tokenHash: sessions.tokenHash });
+  const query = db
+    .with(db.$with('touched').as(touch))
+    .select({ ...viewerFields, ...extra })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(asked, gt(sessions.lastUsedAt, expiry)))
+    .prepare(name);
+
+  return (hashes: readonly string[], values?: object) => {
+    const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
+    const times = { now: ago(0), expiry: ago(SESSION_MS), touchBefore: ago(TOUCH_AFTER_MS) };
+    return query.execute({ hashes, ...times, ...values }) as Promise<(Viewer & Extra)[]>;
+  };
+}
+
+/** Requests that arrive together share a query. It starts after they all arrived, so no answer is stale. */
+export function batchLookups<Found extends Viewer>(
+  find: (hashes: readonly string[]) => Promise<Found[]>,
+  maxBatchSize: number,
+): ViewerLookup<Found> {
+  const loader = new DataLoader<string, Found | undefined>(
+    async (hashes) => {
+      const viewers = new Map((await find(hashes)).map((viewer) => [viewer.sessionHash, viewer]));
+      return hashes.map((hash) => viewers.get(hash));
+    },
+    { cache: false, maxBatchSize, batchScheduleFn: setImmediate },
+  );
+  return (sessionHash) => loader.load(sessionHash);
+}
+
+export function createViewerLookup(db: Db): ViewerLookup {
+  return batchLookups(prepareViewerQuery(db, 'viewers', {}), 500);
+}

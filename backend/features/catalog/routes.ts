@@ -1,0 +1,93 @@
+import { arrayContains, eq } from 'drizzle-orm';
+import { only, transact, type Db } from '@/database/database';
+import { isBrokenReference, isDuplicate } from '@/database/failures';
+import { artists, cities, nights, universities } from '@/database/schema';
+import { reviseEverything } from '@/features/today/revisions';
+import type { Context } from '@/server/context';
+import type { SomeHandlers } from '@/server/handlers';
+import { whole } from '@/server/paging';
+import { found, Problem } from '@/server/problem';
+import { requireCatalogRows } from './references';
+import { cityRow, withSearchName } from './rows';
+
+const inUse = () => new Problem('in_use', 'This is in use by people or nights.');
+
+export function catalogRoutes({ db }: Context) {
+  /** Runs a change, with the database's refusals put into the API's words. */
+  async function edit<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    try {
+      return await transact(db, work);
+    } catch (error) {
+      if (isDuplicate(error)) throw new Problem('name_taken', 'name is already in the catalog.', { name: 'invalid' });
+      throw isBrokenReference(error) ? inUse() : error;
+    }
+  }
+
+  const editCities = <Result>(work: (tx: Db) => Promise<Result>) =>
+    edit(async (tx) => {
+      const result = await work(tx);
+      await reviseEverything(tx);
+      return result;
+    });
+
+  async function remove(tx: Db, table: typeof cities | typeof universities | typeof artists, id: string) {
+    found((await tx.delete(table).where(eq(table.id, id)).returning({ id: table.id }))[0], 'catalog row');
+  }
+
+  return {
+    listCities: async () => whole(await db.select().from(cities).orderBy(cities.searchName)),
+    listUniversities: async () => whole(await db.select().from(universities).orderBy(universities.searchName)),
+
+    createCity: ({ body }) => editCities(async (tx) => only(await tx.insert(cities).values(cityRow(body)).returning())),
+    updateCity: ({ params, body }) =>
+      editCities(async (tx) => {
+        const before = found((await tx.select().from(cities).where(eq(cities.id, params.id)).for('update'))[0], 'city');
+        const after = cityRow({ ...before, ...body });
+        // Its nights keep the zone that they were published in.
+        if (after.timeZone !== before.timeZone && (await tx.$count(nights, eq(nights.cityId, params.id))) > 0)
+          throw inUse();
+        return only(await tx.update(cities).set(after).where(eq(cities.id, params.id)).returning());
+      }),
+    deleteCity: ({ params }) => editCities((tx) => remove(tx, cities, params.id)),
+
+    createUniversity: ({ body }) =>
+      edit(async (tx) => {
+        await requireCatalogRows(tx, cities, 'cityId', [body.cityId]);
+        return only(await tx.insert(universities).values(withSearchName(body)).returning());
+      }),
+    updateUniversity: ({ params: { id }, body }) =>
+      edit(async (tx) => {
+        await requireCatalogRows(tx, cities, 'cityId', body.cityId ? [body.cityId] : []);
+        const [university] = await tx
+          .update(universities)
+          .set({ id, ...withSearchName(body) })
+          .where(eq(universities.id, id))
+          .returning();
+        return found(university, 'university');
+      }),
+    deleteUniversity: ({ params }) =>
+      edit(async (tx) => {
+        await remove(tx, universities, params.id);
+        // No foreign key reaches into a night's list of universities.
+        if ((await tx.$count(nights, arrayContains(nights.universityIds, [params.id]))) > 0) throw inUse();
+      }),
+
+    createArtist: ({ viewer, body }) =>
+      edit(async (tx) =>
+        only(
+          await tx
+            .insert(artists)
+            .values(withSearchName({ ...body, createdBy: viewer.id }))
+            .returning(),
+        ),
+      ),
+    updateArtist: ({ params, body }) =>
+      edit(async (tx) =>
+        found(
+          (await tx.update(artists).set(withSearchName(body)).where(eq(artists.id, params.id)).returning())[0],
+          'artist',
+        ),
+      ),
+    deleteArtist: ({ params }) => edit((tx) => remove(tx, artists, params.id)),
+  } satisfies SomeHandlers;
+}

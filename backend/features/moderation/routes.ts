@@ -1,0 +1,82 @@
+import { id } from '@nightlife/contract';
+import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { transact, type Db } from '@/database/database';
+import { nights, reports, type NightRow } from '@/database/schema';
+import { findNight } from '@/features/nights/find-night';
+import { canSee } from '@/features/nights/visibility';
+import { reviseNights } from '@/features/today/revisions';
+import { lockUser } from '@/features/users/lock-user';
+import type { Context } from '@/server/context';
+import type { Call, SomeHandlers } from '@/server/handlers';
+import { cursorInstant, decodeCursor, pageOf } from '@/server/paging';
+import { notFound, Problem } from '@/server/problem';
+
+const REPORTS_THAT_HIDE = 3;
+const queueCursor = z.tuple([z.boolean(), cursorInstant, id]);
+const isOpen = eq(reports.status, 'open');
+
+async function setStatus(tx: Db, night: NightRow, status: 'published' | 'hidden') {
+  if (night.status === status) return;
+  await tx
+    .update(nights)
+    .set({ status, hiddenAt: status === 'hidden' ? new Date() : null })
+    .where(eq(nights.id, night.id));
+  await reviseNights(tx, eq(nights.id, night.id));
+}
+
+export function moderationRoutes({ db }: Context) {
+  const decide =
+    (status: 'published' | 'hidden') =>
+    ({ viewer, params }: Call<'hideNight' | 'restoreNight'>) =>
+      transact(db, async (tx) => {
+        const night = await findNight(tx, viewer, params.id, 'update');
+        if (night.status === 'draft') throw new Problem('wrong_state', 'A draft is not published.');
+        await tx.update(reports).set({ status: 'resolved' }).where(eq(reports.nightId, night.id));
+        await setStatus(tx, night, status);
+      });
+
+  return {
+    hideNight: decide('hidden'),
+    restoreNight: decide('published'),
+
+    reportNight: ({ viewer, params, body }) =>
+      transact(db, async (tx) => {
+        await lockUser(tx, viewer.id);
+        const night = await findNight(tx, viewer, params.id, 'update');
+        if (!canSee(viewer, night)) throw notFound('night');
+        await tx
+          .insert(reports)
+          .values({ nightId: night.id, reporterId: viewer.id, ...body })
+          .onConflictDoNothing();
+        const open = await tx.$count(
+          reports,
+          and(eq(reports.nightId, night.id), isOpen, isNotNull(reports.reporterId)),
+        );
+        if (open >= REPORTS_THAT_HIDE) await setStatus(tx, night, 'hidden');
+      }),
+
+    async listReports({ query: { cursor, limit } }) {
+      const after = decodeCursor(cursor, queueCursor);
+      const rows = await db
+        .select({ report: reports, nightTitle: nights.title, nightStatus: nights.status })
+        .from(reports)
+        .innerJoin(nights, eq(nights.id, reports.nightId))
+        .where(
+          and(
+            ne(nights.status, 'deleted'),
+            or(isOpen, eq(nights.status, 'hidden')),
+            after && sql`(${isOpen}, ${reports.createdAt}, ${reports.id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
+          ),
+        )
+        .orderBy(desc(isOpen), desc(reports.createdAt), desc(reports.id))
+        .limit(limit + 1);
+      const { items, nextCursor } = pageOf(rows, limit, ({ report }) => [
+        report.status === 'open',
+        report.createdAt,
+        report.id,
+      ]);
+      return { items: items.map(({ report, ...night }) => ({ ...report, ...night })), nextCursor };
+    },
+  } satisfies SomeHandlers;
+}

@@ -1,0 +1,27 @@
+import type { NightStatus, Role } from '@nightlife/contract';
+
+// The one place that decides who sees a night: lists, pins, detail, marks, reports, sockets and alerts all ask here.
+
+export interface Audience {
+  status: NightStatus;
+  organizerId: string;
+  universityIds: readonly string[];
+}
+
+export interface Onlooker {
+  id: string;
+  universityId: string | null;
+}
+
+export function canSee(viewer: Onlooker, night: Audience): boolean {
+  if (night.status !== 'published') return false;
+  if (night.universityIds.length === 0 || night.organizerId === viewer.id) return true;
+  return viewer.universityId !== null && night.universityIds.includes(viewer.universityId);
+}
+
+/** Detail also opens an organizer's own drafts and hidden nights, and to a moderator any reported night. */
+export function canOpen(viewer: Onlooker & { role: Role }, night: Audience & { reported: boolean }): boolean {
+  if (night.status === 'deleted') return false;
+  const underReview = night.reported || night.status === 'hidden';
+  return canSee(viewer, night) || night.organizerId === viewer.id || (viewer.role === 'moderator' && underReview);
+}

@@ -1,0 +1,36 @@
+import sharp from 'sharp';
+import { invalid } from '@/server/problem';
+
+const MOST_PIXELS = 120_000_000;
+const LONG_EDGE = 1600;
+const THUMBNAIL = { width: 228, height: 288 };
+
+// Every upload is seen once, so there is nothing to gain from keeping it in memory.
+sharp.cache(false);
+
+/** Makes the poster and its thumbnail: upright sRGB JPEGs on white, without metadata. */
+export async function prepareImage(upload: Buffer): Promise<{ image: Buffer; thumbnail: Buffer }> {
+  const open = () => sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const header = await Promise.resolve()
+    .then(() => open().metadata())
+    .catch(() => undefined);
+  if (header?.format !== 'jpeg' && header?.format !== 'png') {
+    const heic = /^ftyp(hei|hev|mif1|msf1)/.test(upload.toString('latin1', 4, 12));
+    throw invalid({ file: heic ? 'image_heic' : 'image_other_format' }, 'unsupported_type');
+  }
+  if (header.width * header.height > MOST_PIXELS) throw invalid({ file: 'image_too_many_pixels' }, 'too_large');
+
+  const image = await open()
+    .autoOrient()
+    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .jpeg({ quality: 82, progressive: true })
+    .toBuffer()
+    .catch(() => Promise.reject(invalid({ file: 'image_damaged' })));
+  const thumbnail = await sharp(image)
+    .resize({ ...THUMBNAIL, fit: 'outside', withoutEnlargement: true })
+    .jpeg({ quality: 72 })
+    .toBuffer();
+  return { image, thumbnail };
+}

@@ -1,0 +1,38 @@
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { only, type Db } from '@/database/database';
+import { posters } from '@/database/schema';
+import { DAY_MS } from '@/features/nights/wall-clock';
+import { invalid } from '@/server/problem';
+import { prepareImage } from './prepare-image';
+import { posterIdIn, posterUrl } from './urls';
+
+/** Returns the poster's address. */
+export async function storePoster(db: Db, ownerId: string, upload: Buffer): Promise<string> {
+  const images = await prepareImage(upload);
+  const { id } = only(
+    await db
+      .insert(posters)
+      .values({ ownerId, ...images })
+      .returning({ id: posters.id }),
+  );
+  return posterUrl(id, 'poster.jpg');
+}
+
+export async function requireOwnPoster(tx: Db, ownerId: string, url: string): Promise<string> {
+  const id = posterIdIn(url);
+  const [poster] = id
+    ? await tx
+        .select({ id: posters.id })
+        .from(posters)
+        .where(and(eq(posters.id, id), eq(posters.ownerId, ownerId)))
+        .for('key share')
+    : [];
+  if (!poster) throw invalid({ posterUrl: 'unknown' });
+  return poster.id;
+}
+
+/** An upload has a day to be used in a night. */
+export async function removeUnusedPosters(db: Db) {
+  const unused = sql`not exists (select from nights where nights.poster_id = posters.id)`;
+  await db.delete(posters).where(and(lt(posters.createdAt, new Date(Date.now() - DAY_MS)), unused));
+}

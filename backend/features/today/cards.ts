@@ -1,0 +1,56 @@
+import { haversineToKm } from '@nightlife/contract/distance';
+import DataLoader from 'dataloader';
+import type { Db } from '@/database/database';
+import { countsFor, prepareUnendedTallies } from '@/features/going/tally';
+import { roundKm } from '@/features/nights/describe';
+import type { Page } from '@nightlife/contract';
+import type { BoardEntry } from './board-entry';
+import type { ListViewer } from './list-viewer';
+import type { Ranked } from './ranking';
+
+export type CardPage = Page<Ranked<BoardEntry>>;
+
+// Other people's marks may take a second to reach a list.
+const TALLY_KEPT_MS = 900;
+
+/** Returns the function that brings the counts of a viewer's pages up to date, in at most one query. */
+export function createTallyRefresher(db: Db) {
+  const readTallies = prepareUnendedTallies(db);
+  const loader = new DataLoader<BoardEntry[], undefined>(
+    async (requests) => {
+      const entries = new Set(requests.flat());
+      const readAt = performance.now();
+      const tallies = await readTallies([...entries].map((entry) => entry.nightId));
+      const byPlace = new Map(tallies.map((tally) => [`${tally.nightId} ${tally.sequence}`, tally]));
+      for (const entry of entries) {
+        if (entry.tallyReadAt > readAt) continue;
+        entry.tally = byPlace.get(`${entry.nightId} ${entry.sequence}`);
+        entry.tallyReadAt = readAt;
+      }
+      return requests.map(() => undefined);
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
+  return async (viewer: ListViewer, pages: CardPage[]) => {
+    const keptSince = viewer.justCounted ? Infinity : performance.now() - TALLY_KEPT_MS;
+    const stale: BoardEntry[] = [];
+    for (const { items } of pages) {
+      for (const { item } of items) if (item.tallyReadAt <= Math.max(keptSince, item.tallyChangedAt)) stale.push(item);
+    }
+    if (stale.length > 0) await loader.load(stale);
+  };
+}
+
+/** A page of cards as JSON. The shared part of each went through its schema; only numbers and a flag are added. */
+export function cardPageJson(viewer: ListViewer, { items, nextCursor }: CardPage, showDistance: boolean): string {
+  const cards = items.map(({ item: { cardOpening, tally }, remoteness }) => {
+    const { goingCount, universityCount } = countsFor(viewer, tally);
+    const going = tally !== undefined && viewer.ownMarks.includes(tally.id);
+    let friendCount = 0;
+    if (tally) for (const marked of viewer.friendMarks) if (marked === tally.id) friendCount++;
+    const distanceKm = showDistance ? roundKm(haversineToKm(remoteness)) : null;
+    return `${cardOpening},"distanceKm":${distanceKm},"goingCount":${goingCount},"universityCount":${universityCount},"friendCount":${friendCount},"going":${going}}`;
+  });
+  return `{"items":[${cards.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

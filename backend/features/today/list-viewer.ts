@@ -1,0 +1,39 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '@/database/database';
+import { users } from '@/database/schema';
+import { batchLookups, prepareViewerQuery, type Viewer, type ViewerLookup } from '@/features/auth/viewer';
+import { friendIdsOf } from '@/features/friends/circle';
+import type { Board } from './board';
+import { changesSince, type BoardChanges } from './revisions';
+
+export interface ListViewer extends Viewer {
+  /** The unended occurrences that the viewer marked. */
+  ownMarks: number[];
+  /** The same for their friends: an occurrence appears once for each. */
+  friendMarks: number[];
+  /** Whether they changed a count so lately that a kept one might not show it. */
+  justCounted: boolean;
+}
+
+// Half of a busy server's requests are answered while the database works on the other half.
+const BATCH_SIZE = 8;
+
+/** The session query of a list: in one round trip it also brings the marks and whatever the board is missing. */
+export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListViewer> {
+  const now = sql`${sql.placeholder('now')}::timestamptz`;
+  const marksOf = (userId: unknown) =>
+    sql`select mark.occurrence_id from attendances mark where mark.user_id = ${userId} and mark.end_at > ${now}`;
+
+  const find = prepareViewerQuery<ListViewer & { changes: BoardChanges | null }>(db, 'list_viewers', {
+    ownMarks: sql`to_json(array(${marksOf(users.id)}))`,
+    friendMarks: sql`to_json(array(select marks.* from ${friendIdsOf(users.id)} friend, lateral (${marksOf(sql`friend.id`)} offset 0) marks))`,
+    justCounted: sql`coalesce(${users.countedAt} > ${now} - interval '5 seconds', false)`,
+    changes: sql`case when row_number() over () = 1 then ${changesSince(sql`${sql.placeholder('since')}::int`, now)} end`,
+  });
+
+  return batchLookups(async (hashes) => {
+    const viewers = await find(hashes, { since: board.revision });
+    for (const { changes } of viewers) board.apply(changes);
+    return viewers;
+  }, BATCH_SIZE);
+}

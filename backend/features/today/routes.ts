@@ -1,0 +1,98 @@
+import { id, SECTIONS, type PlaceQuery, type TodayQuery } from '@nightlife/contract';
+import { directionOf, nearestTo, type Direction } from '@nightlife/contract/distance';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { artists } from '@/database/schema';
+import { canSee } from '@/features/nights/visibility';
+import type { Context } from '@/server/context';
+import { Serialized, type SomeHandlers } from '@/server/handlers';
+import { decodeCursor, pageOf } from '@/server/paging';
+import { invalid, notFound, Problem } from '@/server/problem';
+import type { BoardEntry } from './board-entry';
+import { cardPageJson, createTallyRefresher } from './cards';
+import type { ListViewer } from './list-viewer';
+import { rank, rankKeyOf } from './ranking';
+import type { ListedNight } from './revisions';
+
+const rankCursor = z.tuple([z.number().min(0), z.number(), id]);
+
+type Wanted = (entry: BoardEntry) => boolean;
+type Place =
+  { position: Direction; city?: undefined } | { position?: undefined; city: { id: string; direction: Direction } };
+
+/** "My university": limited to a set that includes it, or open and organized by someone there. */
+function isLinkedTo(universityId: string | null, { universityIds, organizerUniversityId }: ListedNight): boolean {
+  if (universityId === null) return false;
+  return universityIds.length > 0 ? universityIds.includes(universityId) : organizerUniversityId === universityId;
+}
+
+function todayFilter(viewer: ListViewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
+  return ({ night }) =>
+    (!city || night.cityId === city.id) &&
+    (!type || type.includes(night.type!)) &&
+    (!myUniversity || isLinkedTo(viewer.universityId, night)) &&
+    canSee(viewer, night);
+}
+
+function rankedPage(
+  entries: BoardEntry[],
+  wanted: Wanted,
+  origin: Direction | undefined,
+  { limit, cursor }: PlaceQuery,
+) {
+  return pageOf(rank(entries, wanted, origin, limit + 1, decodeCursor(cursor, rankCursor)), limit, rankKeyOf);
+}
+
+export function todayRoutes({ db, board }: Context) {
+  const refreshTallies = createTallyRefresher(db);
+
+  function placeOf(viewer: ListViewer, { lat, lng, cityId = viewer.cityId ?? undefined }: PlaceQuery): Place {
+    if (lat !== undefined && lng !== undefined) return { position: directionOf({ lat, lng }) };
+    if (!cityId) throw new Problem('invalid', 'Give lat and lng, or cityId, or save a city.', { cityId: 'required' });
+    const city = board.cities.get(cityId);
+    if (!city) throw invalid({ cityId: 'unknown' });
+    return { city };
+  }
+
+  return {
+    async listSection({ viewer, query }) {
+      const place = placeOf(viewer, query);
+      const page = rankedPage(
+        board.arrange(Date.now())[query.scope],
+        todayFilter(viewer, query, place),
+        place.position,
+        query,
+      );
+      await refreshTallies(viewer, [page]);
+      return new Serialized(cardPageJson(viewer, page, !place.city));
+    },
+
+    async readToday({ viewer, query }) {
+      if (query.cursor)
+        throw new Problem('invalid', 'cursor continues one section, at /nights.', { cursor: 'invalid' });
+      const place = placeOf(viewer, query);
+      const wanted = todayFilter(viewer, query, place);
+      const lists = board.arrange(Date.now());
+      const pages = SECTIONS.map((section) => rankedPage(lists[section], wanted, place.position, query));
+      await refreshTallies(viewer, pages);
+      const sections = pages.map((page, at) => `"${SECTIONS[at]}":${cardPageJson(viewer, page, !place.city)}`);
+      const nearestCity = place.city ?? nearestTo(place.position, board.cities.values());
+      return new Serialized(`{${sections.join(',')},"nearestCityId":${JSON.stringify(nearestCity?.id ?? null)}}`);
+    },
+
+    listPins({ viewer }) {
+      const pins = board.arrange(Date.now()).next.filter(({ night }) => canSee(viewer, night));
+      return new Serialized(`{"items":[${pins.map((entry) => entry.pinJson).join(',')}],"nextCursor":null}`);
+    },
+
+    async listArtistNights({ viewer, params, query }) {
+      const place = placeOf(viewer, query);
+      const wanted: Wanted = ({ night }) => night.artistIds.includes(params.id) && canSee(viewer, night);
+      const page = rankedPage(board.arrange(Date.now()).next, wanted, place.position ?? place.city.direction, query);
+      if (page.items.length === 0 && (await db.$count(artists, eq(artists.id, params.id))) === 0)
+        throw notFound('artist');
+      await refreshTallies(viewer, [page]);
+      return new Serialized(cardPageJson(viewer, page, !place.city));
+    },
+  } satisfies SomeHandlers;
+}

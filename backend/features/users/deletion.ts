@@ -1,0 +1,66 @@
+import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { transact, type Db } from '@/database/database';
+import {
+  accounts,
+  artistAnnouncements,
+  artistFollows,
+  attendances,
+  friendships,
+  nights,
+  notifications,
+  occurrences,
+  reports,
+  users,
+} from '@/database/schema';
+import { endAllSessions } from '@/features/auth/sessions';
+import { friendsOf } from '@/features/friends/circle';
+import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
+import { cancelNight } from '@/features/organizing/cancel';
+import { reviseEverything, reviseNights } from '@/features/today/revisions';
+import { lockUser } from './lock-user';
+
+/** Takes a person out of everything that others see, and cancels their nights. The purge removes the rest. */
+export function closeAccount(db: Db, userId: string) {
+  return transact(db, async (tx) => {
+    const user = await lockUser(tx, userId);
+    const friends = await friendsOf(tx, userId);
+    const organized = await tx
+      .select()
+      .from(nights)
+      .where(and(eq(nights.organizerId, userId), ne(nights.status, 'deleted')))
+      .for('update');
+
+    const tallies = await countPerson(tx, await lockMarkedOccurrences(tx, userId), user, -1);
+    await tx.delete(attendances).where(eq(attendances.userId, userId));
+    for (const night of organized) await cancelNight(tx, night);
+
+    await tx.delete(friendships).where(or(eq(friendships.requesterId, userId), eq(friendships.addresseeId, userId)));
+    await tx.delete(artistFollows).where(eq(artistFollows.userId, userId));
+    await tx.delete(notifications).where(or(eq(notifications.userId, userId), eq(notifications.actorId, userId)));
+    // The report stays, without its author or words, so that a night it helped to hide stays in the queue.
+    await tx.update(reports).set({ reporterId: null, reason: '' }).where(eq(reports.reporterId, userId));
+    await tx.delete(accounts).where(eq(accounts.userId, userId));
+    await endAllSessions(tx, userId);
+    await tx.update(users).set({ deletionRequestedAt: new Date(), searchWords: null }).where(eq(users.id, userId));
+    if (organized.length > 0) await reviseNights(tx, eq(nights.organizerId, userId));
+
+    return { nightIds: unendedNightIds(tallies), friendIds: friends.map(({ id }) => id) };
+  });
+}
+
+export async function purgeDeletedAccounts(db: Db) {
+  const closed = await db.select({ id: users.id }).from(users).where(isNotNull(users.deletionRequestedAt));
+  for (const { id } of closed) await transact(db, (tx) => purge(tx, id));
+}
+
+async function purge(tx: Db, userId: string) {
+  // The occurrences that remain without a night all count towards levels, so those that never did must go.
+  await tx.delete(occurrences).where(sql`${occurrences.id} in (
+    select held.id from occurrences held join nights night on night.id = held.night_id
+    where night.organizer_id = ${userId} and night.hidden_at < held.end_at)`);
+  // An announcement's place among the followers may be this person's id. Starting over alerts nobody twice.
+  await tx.update(artistAnnouncements).set({ afterUserId: null }).where(eq(artistAnnouncements.afterUserId, userId));
+  const removed = await tx.delete(nights).where(eq(nights.organizerId, userId)).returning({ id: nights.id });
+  await tx.delete(users).where(eq(users.id, userId));
+  if (removed.length > 0) await reviseEverything(tx);
+}

@@ -1,0 +1,36 @@
+import { and, eq } from 'drizzle-orm';
+import { users } from '@/database/schema';
+import type { Context } from '@/server/context';
+import type { SomeHandlers } from '@/server/handlers';
+import { Problem } from '@/server/problem';
+import { closeAccount } from './deletion';
+import { changeProfile, readProfile } from './profile';
+
+export function userRoutes({ db, live, alerts }: Context) {
+  return {
+    readMe: ({ viewer }) => readProfile(db, viewer.id),
+
+    async updateMe({ viewer, body }) {
+      const outcome = await changeProfile(db, viewer, body);
+      if (outcome === 'under_age') throw new Problem('under_age', 'You must be 16 or older. The account was deleted.');
+      live.countsChanged(outcome);
+      return readProfile(db, viewer.id);
+    },
+
+    async becomeOrganizer({ viewer }) {
+      await db
+        .update(users)
+        .set({ role: 'organizer' })
+        .where(and(eq(users.id, viewer.id), eq(users.role, 'student')));
+      return readProfile(db, viewer.id);
+    },
+
+    async deleteMe({ viewer }) {
+      const { nightIds, friendIds } = await closeAccount(db, viewer.id);
+      live.disconnectUser(viewer.id);
+      live.countsChanged(nightIds);
+      live.tell(friendIds, 'friend:change');
+      alerts.deliverSoon();
+    },
+  } satisfies SomeHandlers;
+}

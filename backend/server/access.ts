@@ -1,0 +1,33 @@
+import type { Access, Endpoint } from '@nightlife/contract';
+import type { FastifyRequest } from 'fastify';
+import { hashSecret } from '@/features/auth/secrets';
+import type { Viewer, ViewerLookup } from '@/features/auth/viewer';
+import { noSession, Problem } from './problem';
+import type { RateLimiter } from './rate-limits';
+
+export function requireAccess(viewer: Viewer, access: Access) {
+  if (access === 'account') return;
+  if (!viewer.onboarded) throw new Problem('not_onboarded', 'Give a name and a birth date first.');
+  if (access === 'member' || viewer.role === 'moderator' || viewer.role === access) return;
+  throw new Problem('not_allowed', `Only ${access}s may do this.`);
+}
+
+/** Builds the check that runs before an endpoint's body is read: session, rate limit, then role. */
+export function gateFor(endpoint: Endpoint, lookUp: ViewerLookup, limit: RateLimiter) {
+  const { access, rate, route } = endpoint;
+  const accountScope = rate ?? (route.startsWith('GET') ? 'read' : 'write');
+
+  return async (request: FastifyRequest): Promise<Viewer | undefined> => {
+    if (access === 'public') return void (await limit(rate ?? 'anonymous', request.ip));
+
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const viewer = token && (await lookUp(hashSecret(token)));
+    if (!viewer) {
+      await limit('anonymous', request.ip);
+      throw noSession();
+    }
+    await limit(accountScope, viewer.id);
+    requireAccess(viewer, access);
+    return viewer;
+  };
+}

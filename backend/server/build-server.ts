@@ -1,0 +1,80 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import { API_PREFIX } from '@nightlife/contract';
+import fastify, { LogController, type FastifyServerOptions } from 'fastify';
+import type { Database } from '@/database/database';
+import { startAlertDispatcher } from '@/features/alerts/dispatcher';
+import { loggingPushSender, type PushSender } from '@/features/alerts/push-sender';
+import { startLive } from '@/features/going/live';
+import { Board } from '@/features/today/board';
+import { registerApi } from './api';
+import { registerApiDocs } from './api-docs';
+import type { Context } from './context';
+import { answerWithProblem } from './errors';
+import { startJob } from './jobs';
+import { notFound } from './problem';
+import { createRateLimiter, TooFast } from './rate-limits';
+import type { Settings } from './settings';
+import { createSockets } from './sockets';
+import { runUpkeep, UPKEEP_EVERY_MS } from './upkeep';
+import { registerWebApp } from './web-app';
+
+export interface ServerParts {
+  settings: Settings;
+  database: Database;
+  pushSender?: PushSender;
+  logger?: FastifyServerOptions['logger'];
+}
+
+/** The API, the socket, the web app and the background work. Closing `app` leaves the database open. */
+export async function buildServer({
+  settings,
+  database,
+  pushSender = loggingPushSender,
+  logger = { level: 'warn' },
+}: ServerParts) {
+  const app = fastify({
+    logger,
+    // Request lines would hold positions.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
+    // Lets the schema refuse an overlong id by name.
+    routerOptions: { maxParamLength: 16 * 1024 },
+    bodyLimit: 64 * 1024,
+    trustProxy: settings.trustProxy ?? false,
+    frameworkErrors: answerWithProblem,
+  });
+  const { db } = database;
+  const { log } = app;
+  const limit = createRateLimiter(settings.rateLimitScale);
+
+  const upkeep = startJob(log, 'upkeep', UPKEEP_EVERY_MS, () => runUpkeep(database));
+  await upkeep.run();
+  const board = await Board.load(db);
+  const io = createSockets(app.server, database, limit, log);
+  const live = startLive({ io, db, board, limit, log, hasPeers: Boolean(database.pool) });
+  const alerts = startAlertDispatcher(db, pushSender, log);
+  const context: Context = { db, settings, log, board, live, alerts };
+
+  // Dropping the transport, unlike a disconnect, makes the apps reconnect by themselves.
+  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('onClose', async () => {
+    await Promise.all([upkeep.stop(), live.stop(), alerts.stop()]);
+    await io.of('/').adapter.close();
+  });
+  app.setErrorHandler((error, request, reply) => {
+    if (error instanceof TooFast) reply.header('retry-after', error.retryAfterSeconds);
+    answerWithProblem(error, request, reply);
+  });
+  app.setNotFoundHandler((request, reply) => answerWithProblem(notFound('route'), request, reply));
+
+  if (settings.devAppUrls.length > 0) {
+    const origin = settings.devAppUrls.filter((url) => url.startsWith('http')).map((url) => new URL(url).origin);
+    await app.register(cors, { origin, methods: ['GET', 'POST', 'PATCH', 'DELETE'] });
+  }
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerApiDocs(app);
+  await app.register(async (api) => registerApi(api, context, limit), { prefix: API_PREFIX });
+  await app.register((scope) => registerWebApp(scope, settings));
+  return { app, context };
+}

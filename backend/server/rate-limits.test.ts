@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { PASSWORD } from '@/testing/client';
+import { useSite } from '@/testing/test-site';
+import { RATE_LIMITS } from './rate-limits';
+
+const site = useSite();
+const times = (count, call) => Promise.all(Array.from({ length: count }, call));
+
+test('an account that goes too fast is refused, and its neighbour is not', async () => {
+  const [hasty, neighbour] = await site.members(2);
+  const answers = await times(RATE_LIMITS.search[0] + 5, () => hasty.send('GET', '/users?q=nobody'));
+  const refused = answers.filter(({ status }) => status === 429);
+  expect(refused).toHaveLength(5);
+  expect(Number(refused[0].headers.get('retry-after'))).toBeGreaterThan(0);
+  expect([(await hasty.send('GET', '/today')).status, (await neighbour.send('GET', '/users?q=nobody')).status]).toEqual(
+    [200, 200],
+  );
+});
+
+test('socket messages are limited too', async () => {
+  const socket = await (await site.member()).connect();
+  // Connecting took one.
+  const replies = await times(RATE_LIMITS.socket[0] + 4, () => socket.watch());
+  expect(replies.filter(({ error }) => error?.code === 'too_fast')).toHaveLength(5);
+});
+
+test('200 students behind one address sign up at once and get in, and none of it is logged', async () => {
+  const students = await site.members(200);
+  const answers = await Promise.all(students.map((student) => student.send('GET', '/today')));
+  expect(answers.filter(({ status }) => status === 200)).toHaveLength(200);
+  for (const secret of [PASSWORD, students[0].token, students[0].username])
+    expect(site.logs.join()).not.toContain(secret);
+}, 120_000);

@@ -1,0 +1,64 @@
+import type { Server as HttpServer } from 'node:http';
+import type { ClientEvents, ServerEvents } from '@nightlife/contract';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Pool } from 'pg';
+import { Server, type Socket } from 'socket.io';
+import type { Database } from '@/database/database';
+import { hashSecret } from '@/features/auth/secrets';
+import { createViewerLookup, type Viewer } from '@/features/auth/viewer';
+import { requireAccess } from './access';
+import { logFailure, problemFor } from './errors';
+import { noSession } from './problem';
+import type { RateLimiter } from './rate-limits';
+
+interface PeerEvents {
+  'counts:changed': (nightIds: string[]) => void;
+}
+type Session = Pick<Viewer, 'id' | 'sessionHash'>;
+
+export type Sockets = Server<ClientEvents, ServerEvents, PeerEvents, Session>;
+export type MemberSocket = Socket<ClientEvents, ServerEvents, PeerEvents, Session>;
+
+export const userRoom = (userId: string) => `user:${userId}`;
+export const sessionRoom = (sessionHash: string) => `session:${sessionHash}`;
+
+// The adapter never gives back a listening connection that broke, so each outage would cost the pool one for good.
+function forAdapter(pool: Pool): Pool {
+  const connect = async () => {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  };
+  return { query: pool.query.bind(pool), connect } as unknown as Pool;
+}
+
+/** Socket.IO for onboarded people, joined to the other servers when the database is PostgreSQL. */
+export function createSockets(
+  http: HttpServer,
+  { db, pool }: Database,
+  limit: RateLimiter,
+  log: FastifyBaseLogger,
+): Sockets {
+  const io: Sockets = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 });
+  if (pool)
+    io.adapter(createAdapter(forAdapter(pool), { errorHandler: (error) => logFailure(log, 'socket adapter', error) }));
+  const lookUpViewer = createViewerLookup(db);
+
+  async function admit(socket: MemberSocket) {
+    const token: unknown = socket.handshake.auth.token;
+    const viewer = typeof token === 'string' && (await lookUpViewer(hashSecret(token)));
+    if (!viewer) throw noSession();
+    await limit('socket', viewer.id);
+    requireAccess(viewer, 'member');
+    socket.data = { id: viewer.id, sessionHash: viewer.sessionHash };
+  }
+
+  io.use((socket, next) => {
+    admit(socket).then(
+      () => next(),
+      (error) => next(new Error(problemFor(error).code)),
+    );
+  });
+  io.on('connection', (socket) => void socket.join([userRoom(socket.data.id), sessionRoom(socket.data.sessionHash)]));
+  return io;
+}

@@ -1,0 +1,13 @@
+import type { Database } from '@/database/database';
+import { forgetExpiredSignIns } from '@/features/auth/sessions';
+import { removeUnusedPosters } from '@/features/posters/store';
+import { purgeDeletedAccounts } from '@/features/users/deletion';
+
+export const UPKEEP_EVERY_MS = 15 * 60_000;
+
+export async function runUpkeep({ db, maintain }: Database) {
+  await purgeDeletedAccounts(db);
+  await removeUnusedPosters(db);
+  await forgetExpiredSignIns(db);
+  await maintain?.();
+}
