@@ -1,0 +1,57 @@
+import type { ExpoConfig } from 'expo/config';
+import english from './locales/permissions.en.json';
+
+const TEAL = '#10464D';
+const reasons = english.ios;
+
+export default {
+  name: 'Nightlife Guide',
+  slug: 'university-nightlife-guide',
+  version: '0.1.0',
+  scheme: 'nightlife',
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  locales: { en: './locales/permissions.en.json', pt: './locales/permissions.pt.json' },
+  ios: {
+    bundleIdentifier: process.env.NIGHTLIFE_APP_ID ?? 'pt.nightlifeguide.app',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: process.env.NIGHTLIFE_APP_ID ?? 'pt.nightlifeguide.app',
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: TEAL },
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/icon.png', themeColor: TEAL },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: TEAL }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: reasons.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { color: TEAL }],
+    'expo-localization',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    '@rnmapbox/maps',
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: process.env.NIGHTLIFE_API_URL },
+} satisfies ExpoConfig;

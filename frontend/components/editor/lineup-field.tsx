@@ -1,0 +1,68 @@
+import { foldText } from '@nightlife/contract/search-text';
+import { LIMITS } from '@nightlife/contract/vocabulary';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { FieldError, SearchField } from '@/components/ui/fields';
+import { Row } from '@/components/ui/rows';
+import { Words } from '@/components/ui/text';
+import { useNightField } from '@/hooks/use-night-field';
+import { useSearch } from '@/hooks/use-search';
+import { artistsApi } from '@/services/api/artists';
+
+const MOST_SUGGESTIONS = 5;
+
+export function LineupField() {
+  const { t } = useTranslation();
+  const { value: lineup, onChange, error, disabled } = useNightField('lineup');
+  const search = useSearch();
+  const { currentData } = artistsApi.useArtistsInfiniteQuery(search.query ? { q: search.query } : skipToken);
+  const typed = search.input.value.trim();
+  const named = (name: string) => (act: { name: string }) => foldText(act.name) === foldText(name);
+  const suggestions = (currentData?.pages[0]?.items ?? [])
+    .filter(({ name }) => !lineup.some(named(name)))
+    .slice(0, MOST_SUGGESTIONS);
+
+  function add(act: (typeof lineup)[number]) {
+    if (act.name && !lineup.some(named(act.name))) onChange([...lineup, act]);
+    search.clear();
+  }
+  return (
+    <View>
+      {lineup.map((act) => (
+        <Row key={act.name} icon="musical-notes" title={act.name}>
+          <IconButton
+            icon="close"
+            label={t('common.removeNamed', { name: act.name })}
+            disabled={disabled}
+            onPress={() => onChange(lineup.filter((other) => other !== act))}
+          />
+        </Row>
+      ))}
+      {lineup.length < LIMITS.lineup ? (
+        <SearchField
+          label={t('editor.addArtist')}
+          autoCapitalize="words"
+          maxLength={80}
+          {...search.input}
+          onSubmitEditing={() => add({ name: typed })}
+          editable={!disabled}
+        />
+      ) : (
+        <Words tone="hint">{t('editor.lineupFull')}</Words>
+      )}
+      <FieldError error={error} />
+      {typed !== '' && !disabled && (
+        <>
+          {suggestions.map(({ id, name }) => (
+            <Row key={id} title={name} onPress={() => add({ id, name })} />
+          ))}
+          {![...suggestions, ...lineup].some(named(typed)) && (
+            <Row icon="add" title={t('editor.newArtist', { name: typed })} onPress={() => add({ name: typed })} />
+          )}
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Confirmation, Dialog } from '@/components/ui/dialog';
+import { FieldError, SelectField, TextField } from '@/components/ui/fields';
+import { useCities } from '@/hooks/use-me';
+import { moderationApi, type CatalogName } from '@/services/api/moderation';
+import { asRefusal, refusalText } from '@/services/refusals';
+import { readNumber } from '@/utils/coordinates';
+
+type FieldName = 'name' | 'shortName' | 'lat' | 'lng' | 'cityId';
+export type CatalogRow = { id?: string } & Partial<Record<FieldName, string | number>>;
+
+const FIELDS: Record<CatalogName, FieldName[]> = {
+  cities: ['name', 'lat', 'lng'],
+  universities: ['name', 'shortName', 'cityId'],
+  artists: ['name'],
+};
+const isNumeric = (field: FieldName) => field === 'lat' || field === 'lng';
+
+export function CatalogRowDialog({
+  catalog,
+  row,
+  onClose,
+}: {
+  catalog: CatalogName;
+  row: CatalogRow;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const cities = useCities();
+  const [values, setValues] = useState(row);
+  const [deleting, setDeleting] = useState(false);
+  const [save, { isLoading, error }] = moderationApi.useSaveCatalogRowMutation();
+  const [remove, removal] = moderationApi.useDeleteCatalogRowMutation();
+  const { id } = row;
+  const { code, fields } = asRefusal(error);
+  const textOf = (field: FieldName) => String(values[field] ?? '');
+  const closeUnlessRefused = async (request: Promise<{ error?: unknown }>) => void ((await request).error || onClose());
+
+  if (deleting && id) {
+    return (
+      <Confirmation
+        title={t('common.removeNamed', { name: row.name })}
+        text={t('moderation.deleteWarning')}
+        action={t('common.delete')}
+        request={removal}
+        onConfirm={() => closeUnlessRefused(remove({ catalog, id }))}
+        onClose={() => setDeleting(false)}
+      />
+    );
+  }
+
+  // An empty number goes as empty text, so that the server names it as missing and does not keep the old one.
+  const body = Object.fromEntries(
+    FIELDS[catalog].map((field) => [field, isNumeric(field) ? (readNumber(textOf(field)) ?? '') : textOf(field)]),
+  );
+  return (
+    <Dialog title={t(id ? 'moderation.editRow' : 'moderation.add')} onClose={onClose}>
+      {FIELDS[catalog].map((field) => {
+        const fault = fields?.[field] && refusalText({ code, fields: { [field]: fields[field] } });
+        const onChange = (text: string) => setValues({ ...values, [field]: text });
+        return field === 'cityId' ? (
+          <SelectField
+            key={field}
+            label={t('place.city')}
+            prompt={t('place.chooseCity')}
+            options={cities ?? []}
+            value={textOf(field)}
+            onChange={onChange}
+            error={fault}
+          />
+        ) : (
+          <TextField
+            key={field}
+            label={t(`moderation.${field}`)}
+            keyboardType={isNumeric(field) ? 'numbers-and-punctuation' : 'default'}
+            value={textOf(field)}
+            onChangeText={onChange}
+            error={fault}
+          />
+        );
+      })}
+      <FieldError error={error && !fields ? refusalText(error) : undefined} />
+      <Button
+        title={t('common.save')}
+        busy={isLoading}
+        onPress={() => closeUnlessRefused(save({ catalog, id, body }))}
+      />
+      {id && <Button title={t('common.delete')} look="dangerOutlined" onPress={() => setDeleting(true)} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,117 @@
+import type { Card, NightDetail } from '@nightlife/contract';
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Badge } from '@/components/ui/chips';
+import { IconLine, Panel } from '@/components/ui/rows';
+import { Heading, Words } from '@/components/ui/text';
+import { useGoingState } from '@/hooks/use-live-counts';
+import { useCity } from '@/hooks/use-me';
+import { useAppDispatch } from '@/hooks/use-store';
+import { deferred } from '@/navigation/deferred';
+import { openDirections } from '@/services/directions';
+import { layout, RADII, themedStyles } from '@/styles/theme';
+import { distanceText, repeatText, spanText } from '@/utils/night-text';
+import { posterSource } from './poster';
+
+const MiniMap = deferred('map', 'MiniMap', { inline: true });
+
+// Only a draft lacks these fields.
+const hasTimes = (
+  night: NightDetail,
+): night is NightDetail & Pick<Card, 'startAt' | 'endAt' | 'localStart' | 'localEnd'> => night.startAt !== null;
+
+export function NightHeadline({ night }: { night: NightDetail }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const thumbnail = posterSource(night.thumbnailUrl);
+  const repeat = hasTimes(night) && repeatText(t, night);
+  return (
+    <>
+      {thumbnail && (
+        <View style={styles.posterFrame}>
+          <Image alt="" aria-hidden source={thumbnail} blurRadius={24} style={styles.backdrop} />
+          <Image
+            alt={t('night.poster', { title: night.title })}
+            source={posterSource(night.posterUrl) ?? thumbnail}
+            contentFit="contain"
+            style={layout.fill}
+          />
+        </View>
+      )}
+      <Heading size="title">{night.title}</Heading>
+      <View style={layout.wrap}>
+        {night.type && <Badge text={t(`types.${night.type}`)} fill="action" />}
+        {repeat && <Badge text={repeat} />}
+      </View>
+      {hasTimes(night) && (
+        <IconLine large icon="time-outline">
+          <Words style={layout.fill}>{spanText(t, night)}</Words>
+        </IconLine>
+      )}
+    </>
+  );
+}
+
+/** `whole` is false while only the card is known, which has the number of friends but not their names. */
+export function CrowdPanel({ night, whole }: { night: NightDetail; whole: boolean }) {
+  const { t } = useTranslation();
+  const { goingCount, universityCount } = useGoingState(night);
+  return (
+    <Panel title={t('night.going', { count: goingCount })}>
+      {universityCount !== null && (
+        <IconLine large icon="school-outline">
+          <Words style={layout.fill}>{t('night.fromUniversity', { count: universityCount })}</Words>
+        </IconLine>
+      )}
+      <IconLine large icon="people-outline">
+        <Words tone={night.friendCount > 0 ? 'text' : 'hint'} style={layout.fill}>
+          {night.friendCount === 0
+            ? t('night.noFriendsGoing')
+            : whole
+              ? t('night.friendsGoing')
+              : t('night.friends', { count: night.friendCount })}
+        </Words>
+      </IconLine>
+      {night.friendsGoing.length > 0 && (
+        <View style={layout.wrap}>
+          {night.friendsGoing.map(({ id, displayName }) => (
+            <Badge key={id} text={displayName} fill="highlight" />
+          ))}
+        </View>
+      )}
+    </Panel>
+  );
+}
+
+export function VenuePanel({ night: { lat, lng, venueName, address, cityId, distanceKm } }: { night: NightDetail }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const city = useCity(cityId);
+  if (lat === null || lng === null || venueName === null) return null;
+  return (
+    <Panel title={venueName}>
+      <IconLine large icon="location-outline">
+        <Words style={layout.fill}>{address || city?.name}</Words>
+        {distanceKm !== null && (
+          <Words size="label" tone="action">
+            {distanceText(t, distanceKm)}
+          </Words>
+        )}
+      </IconLine>
+      <MiniMap lat={lat} lng={lng} />
+      <Button
+        title={t('night.directions')}
+        icon="navigate"
+        look="outlined"
+        onPress={() => dispatch(openDirections({ lat, lng, venueName }))}
+      />
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  posterFrame: { height: 300, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: palette.chrome },
+  backdrop: { position: 'absolute', width: '100%', height: '100%', opacity: 0.55 },
+}));

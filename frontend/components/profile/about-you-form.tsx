@@ -1,0 +1,100 @@
+import { faultsOf, profileChanges } from '@nightlife/contract';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Field, FieldError, TextField } from '@/components/ui/fields';
+import { Panel } from '@/components/ui/rows';
+import { accountApi } from '@/services/api/account';
+import { asRefusal, refusalText } from '@/services/refusals';
+import { layout } from '@/styles/theme';
+import { UniversityField } from './university-field';
+
+// Three boxes, because a single one cannot tell 01/02 from 02/01.
+const DATE_PARTS = [
+  ['day', 2],
+  ['month', 2],
+  ['year', 4],
+] as const;
+
+export function AboutYouForm() {
+  const { t } = useTranslation();
+  const [updateMe, { isLoading }] = accountApi.useUpdateMeMutation();
+  const {
+    control,
+    getValues,
+    setError,
+    clearErrors,
+    formState: { errors },
+  } = useForm({
+    defaultValues: { displayName: '', day: '', month: '', year: '', universityIds: [] as string[] },
+  });
+
+  async function submit() {
+    clearErrors();
+    const { displayName, day, month, year, universityIds } = getValues();
+    const birthDate = [year, month, day].map((part) => part.trim().padStart(2, '0')).join('-');
+    const parsed = profileChanges.safeParse({ displayName, birthDate, universityId: universityIds[0] ?? null });
+    const error = parsed.data
+      ? (await updateMe(parsed.data)).error
+      : { code: 'invalid', fields: faultsOf(parsed.error.issues) };
+    if (!error) return;
+    const { fields } = asRefusal(error);
+    if (fields?.displayName)
+      setError('displayName', {
+        message: t(fields.displayName === 'control_characters' ? 'faults.control_characters' : 'onboarding.nameRule'),
+      });
+    if (fields?.birthDate) setError('year', { message: t('onboarding.birthRule') });
+    if (!fields?.displayName && !fields?.birthDate) setError('root', { message: refusalText(error) });
+  }
+
+  return (
+    <Panel>
+      <Controller
+        control={control}
+        name="displayName"
+        render={({ field }) => (
+          <TextField
+            label={t('onboarding.name')}
+            hint={t('onboarding.nameHint')}
+            autoComplete="name"
+            autoCapitalize="words"
+            value={field.value}
+            onChangeText={field.onChange}
+            error={errors.displayName?.message}
+          />
+        )}
+      />
+      <Field label={t('onboarding.birthDate')} hint={t('onboarding.birthHint')} error={errors.year?.message}>
+        <View style={layout.row}>
+          {DATE_PARTS.map(([part, digits]) => (
+            <View key={part} style={layout.fill}>
+              <Controller
+                control={control}
+                name={part}
+                render={({ field }) => (
+                  <TextField
+                    label={t(`onboarding.${part}`)}
+                    inputMode="numeric"
+                    maxLength={digits}
+                    value={field.value}
+                    onChangeText={field.onChange}
+                  />
+                )}
+              />
+            </View>
+          ))}
+        </View>
+      </Field>
+      <Controller
+        control={control}
+        name="universityIds"
+        render={({ field }) => (
+          <UniversityField label={t('onboarding.university')} chosenIds={field.value} onChange={field.onChange} />
+        )}
+      />
+      <FieldError error={errors.root?.message} />
+      <Button title={t('common.continue')} busy={isLoading} onPress={submit} />
+    </Panel>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Person } from '@nightlife/contract';
+import { LIMITS } from '@nightlife/contract/vocabulary';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { SearchField } from '@/components/ui/fields';
+import { Notice, Pending } from '@/components/ui/states';
+import { Heading } from '@/components/ui/text';
+import { useMe } from '@/hooks/use-me';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useSearch } from '@/hooks/use-search';
+import { friendsApi } from '@/services/api/friends';
+import { layout } from '@/styles/theme';
+import { PersonRow } from './person-row';
+
+export function FriendsPart() {
+  const { t } = useTranslation();
+  const { tag } = useMe();
+  const search = useSearch();
+  const searching = search.query.length >= LIMITS.peopleQuery;
+  const found = friendsApi.usePeopleQuery(searching ? search.query : skipToken);
+  const friends = friendsApi.useFriendsQuery();
+  const circle = friends.data;
+  useRefetchOnFocus(friends.refetch);
+
+  function sections(): { title?: string; data: Person[] }[] {
+    if (!circle) return [];
+    if (searching) return [{ data: found.currentData ?? [] }];
+    return [
+      { title: t('friends.incoming'), data: circle.incoming.map(({ user }) => user) },
+      { title: t('profile.friends'), data: circle.friends },
+      { title: t('friends.outgoing'), data: circle.outgoing.map(({ user }) => user) },
+    ];
+  }
+
+  function emptyState() {
+    if (!circle) return <Pending query={friends} />;
+    if (searching && !found.currentData) return <Pending query={found} />;
+    return <Notice icon="person-add" text={t(searching ? 'common.noMatches' : 'friends.none')} />;
+  }
+
+  return (
+    <SectionList
+      sections={sections().filter(({ data }) => data.length > 0)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PersonRow person={item} circle={circle!} />}
+      renderSectionHeader={({ section: { title } }) => (title ? <Heading tone="action">{title}</Heading> : null)}
+      stickySectionHeadersEnabled={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, layout.padded, layout.stack]}
+      ListHeaderComponent={
+        <SearchField label={t('friends.search')} hint={t('friends.searchHint', { tag })} {...search.input} />
+      }
+      ListEmptyComponent={emptyState()}
+    />
+  );
+}

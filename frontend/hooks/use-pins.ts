@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { accountApi } from '@/services/api/account';
+import { nightsApi } from '@/services/api/nights';
+import { useNow } from './use-now';
+import { useRefetchOnFocus } from './use-refetch-on-focus';
+import { useAppSelector } from './use-store';
+
+/** The unended nights' pins, from the copy on the device, which each answer replaces. */
+export function usePins() {
+  const query = nightsApi.usePinsQuery();
+  const kept = useAppSelector((state) => state.saved.pins);
+  const now = useNow();
+  useRefetchOnFocus(query.refetch);
+  // The list changes only when a night ends, and not with every tick, so the map is not drawn again for nothing.
+  const lastEnd =
+    kept?.reduce((last, { endAt }) => (Date.parse(endAt) <= now && endAt > last ? endAt : last), '') ?? '';
+  const pins = useMemo(() => kept?.filter(({ endAt }) => endAt > lastEnd), [kept, lastEnd]);
+  return { query, pins };
+}
+
+/** Undefined until the server has answered or failed to; null when there is no token. */
+export function useMapboxToken(): string | null | undefined {
+  const { data, isError } = accountApi.useAppConfigQuery(undefined, { refetchOnMountOrArgChange: false });
+  return data ? data.mapboxToken : isError ? null : undefined;
+}

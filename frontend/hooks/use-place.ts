@@ -1,0 +1,20 @@
+import type { ListPlace } from '@/services/api/nights';
+import { useMe } from './use-me';
+import { useAppSelector } from './use-store';
+
+/** Where lists are for: the position if there is one, else the saved city. */
+export function usePlace() {
+  const { locationEnabled, cityId } = useMe();
+  const position = useAppSelector((state) => state.position);
+  const point = locationEnabled ? position.point : undefined;
+  const status = !locationEnabled ? 'off' : position.status === 'off' ? 'looking' : position.status;
+  const place: ListPlace | undefined = point ?? (cityId ? { cityId } : undefined);
+  const failed = status === 'failed';
+  return {
+    place,
+    point,
+    status,
+    fault: failed ? position.fault : undefined,
+    mustChoose: failed && (!cityId || Boolean(position.needsChoice)),
+  };
+}

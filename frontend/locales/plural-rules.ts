@@ -1,0 +1,2 @@
+// Hermes may lack Intl.PluralRules.
+import 'intl-pluralrules';

@@ -1,0 +1,6 @@
+// On phones everything is in the app already. Requiring it late still keeps it out of the start-up.
+/* eslint-disable @typescript-eslint/no-require-imports */
+export const bundles = {
+  screens: async () => require('@/screens/deferred') as typeof import('@/screens/deferred'),
+  map: async () => require('@/screens/deferred-map') as typeof import('@/screens/deferred-map'),
+};

@@ -1,0 +1,79 @@
+import { APP_NAME } from '@nightlife/contract/vocabulary';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Platform, useWindowDimensions } from 'react-native';
+import { useLocating } from '@/hooks/use-locating';
+import { usePushes } from '@/hooks/use-pushes';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { NightScreen } from '@/screens/night';
+import { TodayScreen } from '@/screens/today';
+import { connectLive } from '@/services/live';
+import { usePalette, WIDE_FROM } from '@/styles/theme';
+import { deferred, preloadBundles } from './deferred';
+import { linking, type StackRoutes, type TabRoutes } from './routes';
+import { TabPill } from './tab-pill';
+
+const PRELOAD_AFTER_MS = 2500;
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const MapScreen = deferred('map', 'MapScreen');
+const ArtistsScreen = deferred('screens', 'ArtistsScreen');
+const ArtistScreen = deferred('screens', 'ArtistScreen');
+const ProfileScreen = deferred('screens', 'ProfileScreen');
+const MyNightsScreen = deferred('screens', 'MyNightsScreen');
+const EditorScreen = deferred('screens', 'EditorScreen');
+const ModerationScreen = deferred('screens', 'ModerationScreen');
+const PrivacyScreen = deferred('screens', 'PrivacyScreen');
+
+function Tabs() {
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  usePushes();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      tabBar={(props) => <TabPill {...props} wide={wide} />}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Artists" component={ArtistsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** `link` is the last one that a phone received, perhaps before sign-in. The web reads its address bar. */
+export function MainNavigator({ link }: { link: string | null }) {
+  const dispatch = useAppDispatch();
+  const token = useAppSelector((state) => state.session.token);
+  const { page } = usePalette();
+  useLocating();
+  useEffect(() => (token ? dispatch(connectLive(token)) : undefined), [token, dispatch]);
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const timer = setTimeout(preloadBundles, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      linking={{ ...linking, getInitialURL: () => link }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Night" component={NightScreen} />
+        <Stack.Screen name="Artist" component={ArtistScreen} />
+        <Stack.Screen name="MyNights" component={MyNightsScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,83 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/chips';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Words } from '@/components/ui/text';
+import { friendsApi } from '@/services/api/friends';
+import { GUTTER, RADII, themedStyles } from '@/styles/theme';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Today: 'moon',
+  Map: 'map',
+  Artists: 'musical-notes',
+  Profile: 'person',
+};
+
+/** A floating pill on phones, and a side rail on wide screens. */
+export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps & { wide: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const requests = friendsApi.useFriendsQuery().data?.incoming.length ?? 0;
+
+  return (
+    <View
+      role="tablist"
+      style={
+        wide
+          ? [styles.rail, { paddingTop: insets.top + 64 }]
+          : [styles.pill, { marginBottom: Math.max(insets.bottom, 10) }]
+      }
+    >
+      {state.routes.map((route, at) => {
+        const name = route.name as keyof TabRoutes;
+        const selected = at === state.index;
+        const count = name === 'Profile' ? requests : 0;
+        const title = t(`tabs.${name}`);
+        const tone = selected ? 'onChrome' : 'onChromeHint';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            label={count > 0 ? t('tabs.withRequests', { tab: title, count }) : title}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, wide ? styles.railTab : styles.pillTab, selected && styles.selected]}
+          >
+            <View>
+              <Icon name={ICONS[name]} size={21} tone={tone} />
+              {count > 0 && (
+                <View style={styles.count}>
+                  <Badge text={String(count)} fill="highlight" />
+                </View>
+              )}
+            </View>
+            <Words size="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pill: {
+    flexDirection: 'row',
+    minHeight: 60,
+    marginHorizontal: GUTTER,
+    marginTop: 6,
+    padding: 5,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.chrome,
+  },
+  rail: { width: 80, paddingHorizontal: 6, gap: 8, backgroundColor: palette.chrome },
+  tab: { alignItems: 'center', gap: 1 },
+  pillTab: { flex: 1, borderRadius: RADII.pill },
+  railTab: { paddingVertical: 10, borderRadius: RADII.control },
+  selected: { backgroundColor: palette.chromeRaised },
+  count: { position: 'absolute', top: -4, left: 16, flexDirection: 'row', width: 40 },
+}));

@@ -1,0 +1,9 @@
+// What Today and Night Detail do not need. On the web it loads after them.
+export { ArtistScreen } from './artist';
+export { ArtistsScreen } from './artists';
+export { EditorScreen } from './editor';
+export { ModerationScreen } from './moderation';
+export { MyNightsScreen } from './my-nights';
+export { OnboardingScreen } from './onboarding';
+export { PrivacyScreen } from './privacy';
+export { ProfileScreen } from './profile';

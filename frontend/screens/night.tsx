@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { FollowButton } from '@/components/artists/follow-button';
+import { GoingBar } from '@/components/nights/going-bar';
+import { CrowdPanel, NightHeadline, VenuePanel } from '@/components/nights/night-panels';
+import { ReportButton } from '@/components/nights/report-button';
+import { Button } from '@/components/ui/button';
+import { Panel, Row } from '@/components/ui/rows';
+import { Page, Screen } from '@/components/ui/screen';
+import { Banner, Notice, Pending } from '@/components/ui/states';
+import { useNight } from '@/hooks/use-night';
+import { useOffline } from '@/hooks/use-store';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function NightScreen({ route: { params }, navigation }: ScreenProps<'Night'>) {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const { query, night, missing, whole, loadedAt } = useNight(params.id, params.date);
+  if (!night)
+    return (
+      <Screen title={t('night.title')}>
+        {missing ? <Notice icon="moon" text={t('night.missing')} /> : <Pending query={query} />}
+      </Screen>
+    );
+
+  const published = night.status === 'published';
+  const own = night.universityIds !== undefined;
+  return (
+    <Screen title={t('night.title')} loadedAt={loadedAt} footer={published && <GoingBar night={night} />}>
+      <Page>
+        {!published && <Banner text={t(night.status === 'hidden' ? 'status.hiddenWhy' : 'status.draft')} />}
+        <NightHeadline night={night} />
+        <CrowdPanel night={night} whole={whole} />
+        <VenuePanel night={night} />
+        {night.lineup.length > 0 && (
+          <Panel title={t('night.lineup')}>
+            {night.lineup.map((artist) => (
+              <Row
+                key={artist.id}
+                icon="musical-notes"
+                title={artist.name}
+                onPress={() => navigation.navigate('Artist', { id: artist.id })}
+              >
+                <FollowButton artist={artist} />
+              </Row>
+            ))}
+          </Panel>
+        )}
+        {!whole && !offline && <Pending query={query} />}
+        {own && (
+          <Button
+            title={t('night.edit')}
+            icon="create-outline"
+            look="outlined"
+            disabled={offline}
+            onPress={() => navigation.navigate('Editor', { id: night.id })}
+          />
+        )}
+        {whole && published && !own && <ReportButton nightId={night.id} />}
+      </Page>
+    </Screen>
+  );
+}

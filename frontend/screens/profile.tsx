@@ -1,0 +1,47 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { DeleteAccountButton, RolePanel, SignOutButton } from '@/components/profile/account-actions';
+import { AlertsPart } from '@/components/profile/alerts-part';
+import { FriendsPart } from '@/components/profile/friends-part';
+import { LevelPanel } from '@/components/profile/level-panel';
+import { AlertSettingsPanel, SettingsPanel } from '@/components/profile/settings-panels';
+import { ChipChoice } from '@/components/ui/chips';
+import { Page, Screen } from '@/components/ui/screen';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import type { ProfilePart, TabRoutes } from '@/navigation/routes';
+import { accountApi } from '@/services/api/account';
+import { friendsApi } from '@/services/api/friends';
+
+function YouPart() {
+  useRefetchOnFocus(accountApi.useMeQuery().refetch);
+  return (
+    <Page>
+      <LevelPanel />
+      <RolePanel />
+      <SettingsPanel />
+      <AlertSettingsPanel />
+      <SignOutButton />
+      <DeleteAccountButton />
+    </Page>
+  );
+}
+
+export function ProfileScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Profile'>) {
+  const { t } = useTranslation();
+  const requests = friendsApi.useFriendsQuery().data?.incoming.length;
+  const asked = route.params?.part;
+  const part: ProfilePart = asked === 'friends' || asked === 'alerts' ? asked : 'you';
+  const options = {
+    you: t('profile.you'),
+    friends: t('profile.friends') + (requests ? ` (${requests})` : ''),
+    alerts: t('profile.alerts'),
+  };
+  return (
+    <Screen kind="tab" title={t('tabs.Profile')}>
+      <ChipChoice options={options} value={part} onChange={(chosen) => navigation.setParams({ part: chosen })} />
+      {part === 'you' && <YouPart />}
+      {part === 'friends' && <FriendsPart />}
+      {part === 'alerts' && <AlertsPart />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { store, type Thunk } from '@/store/store';
+import { accountApi } from './api/account';
+import { api, TOPICS } from './api/base';
+
+const RECHECK_MS = 3000;
+
+export const checkServer = () => accountApi.endpoints.checkHealth.initiate(undefined, { track: false });
+
+export const refreshEverything = () => api.util.invalidateTags([...TOPICS]);
+
+export function onReturnToApp(handler: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && handler());
+  return () => subscription.remove();
+}
+
+/** While offline, keeps asking the server. When it answers, or the person returns to the app, reloads what is shown. */
+export const watchConnection = (): Thunk<() => void> => (dispatch, getState) => {
+  let offline = false;
+  let checking = false;
+  const check = async () => {
+    if (checking) return;
+    checking = true;
+    await dispatch(checkServer());
+    checking = false;
+  };
+
+  const timer = setInterval(() => offline && AppState.currentState !== 'background' && void check(), RECHECK_MS);
+  const network = addNetworkStateListener(() => void dispatch(checkServer()));
+  const stopReturns = onReturnToApp(() => dispatch(refreshEverything()));
+  const unsubscribe = store.subscribe(() => {
+    const backOnline = offline && !getState().notices.offline;
+    offline = getState().notices.offline;
+    if (backOnline) dispatch(refreshEverything());
+  });
+
+  return () => {
+    clearInterval(timer);
+    network.remove();
+    stopReturns();
+    unsubscribe();
+  };
+};

@@ -1,0 +1,93 @@
+import type { ClientEvents, GoingUpdate, ServerEvents } from '@nightlife/contract';
+import { LIMITS } from '@nightlife/contract/vocabulary';
+import { io, type Socket } from 'socket.io-client';
+import type { Thunk } from '@/store/store';
+import { occurrenceKey } from '@/utils/occurrence-key';
+import { api } from './api/base';
+import { FRIENDSHIP_TOPICS } from './api/friends';
+import { checkServer, onReturnToApp, refreshEverything } from './connection';
+import { patchCounts } from './counts';
+import { SERVER_URL } from './server-address';
+
+const LONGEST_WAIT_MS = 20_000;
+
+let watched: string[] = [];
+let sendWatch = () => {};
+
+/** Sets the nights whose counts the screen in view wants. */
+export function watchNights(nightIds: string[]) {
+  watched = nightIds.slice(0, LIMITS.watchedNights);
+  sendWatch();
+}
+
+/** Keeps a socket open for this session. Returns the function that closes it. */
+export const connectLive =
+  (token: string): Thunk<() => void> =>
+  (dispatch, getState) => {
+    const socket: Socket<ServerEvents, ClientEvents> = io(SERVER_URL, {
+      transports: ['websocket'],
+      auth: { token },
+      forceNew: true,
+      reconnectionDelayMax: LONGEST_WAIT_MS,
+    });
+    let mayHaveMissed = false;
+    let refusals = 0;
+    let retry: ReturnType<typeof setTimeout> | undefined;
+
+    function apply(updates: GoingUpdate[]) {
+      const { pendingMarks } = getState();
+      // A count may or may not include a tap that is still on its way.
+      const settled = updates.filter((update) => !(occurrenceKey({ id: update.nightId, ...update }) in pendingMarks));
+      dispatch(
+        patchCounts(
+          settled.map(({ count, universityCount, ...occurrence }) => ({
+            ...occurrence,
+            counts: { goingCount: count, universityCount },
+          })),
+        ),
+      );
+    }
+
+    function lost() {
+      mayHaveMissed = true;
+      if (socket.active) return;
+      // Socket.IO retries only a broken connection, not one that the server refused or ended. /me tells if we are signed out.
+      dispatch(api.util.invalidateTags(['Me']));
+      clearTimeout(retry);
+      retry = setTimeout(() => socket.connect(), Math.min(1000 * 2 ** refusals++, LONGEST_WAIT_MS));
+    }
+
+    sendWatch = () => {
+      if (socket.connected)
+        socket.emit('going:watch', { nightIds: watched }, (reply) => 'counts' in reply && apply(reply.counts));
+    };
+    socket.on('connect', () => {
+      refusals = 0;
+      sendWatch();
+      if (mayHaveMissed) dispatch(refreshEverything());
+    });
+    socket.on('connect_error', lost);
+    socket.on('disconnect', (reason) => {
+      if (reason === 'io client disconnect') return;
+      lost();
+      void dispatch(checkServer());
+    });
+    socket.on('going:update', (update) => apply([update]));
+    socket.on('going:friends', ({ nightId }) => {
+      if (watched.includes(nightId)) dispatch(api.util.invalidateTags(['Lists', { type: 'Night', id: nightId }]));
+    });
+    socket.on('friend:request', () => dispatch(api.util.invalidateTags(['Friends', 'Alerts'])));
+    socket.on('friend:change', () => dispatch(api.util.invalidateTags([...FRIENDSHIP_TOPICS])));
+
+    // After the phone slept, the socket may be dead without knowing it. Returning reloads everything anyway.
+    const stopReturns = onReturnToApp(() => {
+      mayHaveMissed = false;
+      socket.disconnect().connect();
+    });
+    return () => {
+      stopReturns();
+      clearTimeout(retry);
+      sendWatch = () => {};
+      socket.disconnect();
+    };
+  };

@@ -1,0 +1,21 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+export const currentPath = () => (location.pathname === '/auth' ? '/' : location.pathname + location.search);
+
+export const showPath = (path: string) => history.replaceState(null, '', path);
+
+export const leaveFor = (url: string): undefined => void location.assign(url);
+
+/** In the sign-in pop-up, passes the result to the window that opened it. Returns whether that is where we are. */
+export const handOverToOpener = () => Boolean(window.opener) && maybeCompleteAuthSession().type === 'success';
+
+export function setPageLanguage(language: string) {
+  document.documentElement.lang = language;
+}
+
+/** Has the browser ask before the tab closes, until the returned function is called. */
+export function warnBeforeClosing(): () => void {
+  const warn = (event: Event) => event.preventDefault();
+  addEventListener('beforeunload', warn);
+  return () => removeEventListener('beforeunload', warn);
+}

@@ -1,0 +1,22 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { api } from '@/services/api/base';
+import { notices } from './notices';
+import { pendingMarks } from './pending-marks';
+import { position } from './position';
+import { saved } from './saved';
+import { session, sessionEnded } from './session';
+
+const slices = combineSlices(api, notices, pendingMarks, position, saved, session);
+export type RootState = ReturnType<typeof slices>;
+
+export const createStore = () =>
+  configureStore({
+    // Nothing of one account is left for the next.
+    reducer: (state: RootState | undefined, action: UnknownAction) =>
+      slices(sessionEnded.match(action) ? undefined : state, action),
+    middleware: (defaults) => defaults().concat(api.middleware),
+  });
+
+export const store = createStore();
+export type Dispatch = typeof store.dispatch;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;

@@ -1,0 +1,2 @@
+export const occurrenceKey = ({ id, occurrenceDate }: { id: string; occurrenceDate: string | null }) =>
+  `${id} ${occurrenceDate}`;
