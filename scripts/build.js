@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 const forPacking = process.argv.includes('--for-packing');
-const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|\..*|.*\.test\.tsx?)$/;
+const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|faults|\..*|.*\.test\.tsx?)$/;
 
 function filesUnder(path) {
   if (!statSync(path).isDirectory()) return [path];

@@ -10,6 +10,8 @@ export interface Database {
   db: Db;
   /** Set on PostgreSQL, where several servers may share the data. */
   pool?: Pool;
+  /** Applies the migrations that it lacks. */
+  migrate: () => Promise<void>;
   /** Upkeep that PostgreSQL does by itself and the embedded database does not. */
   maintain?: () => Promise<void>;
   close: () => Promise<void>;
@@ -35,6 +37,11 @@ export async function lockNamed(tx: Db, name: string) {
 /** Like `inArray`, with one parameter however long the list is. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The rows of a statement that is written in SQL. Both drivers answer in this shape. */
+export async function rowsOf<Row>(db: Db, statement: SQL): Promise<Row[]> {
+  return ((await db.execute(statement)) as { rows: Row[] }).rows;
 }
 
 /** The row that a statement is certain to return. */

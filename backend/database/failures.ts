@@ -1,5 +1,5 @@
 /** The driver's own error. Drizzle's wrapper quotes the query's parameters, which must never be logged. */
-export function rootCause(error: unknown): Error & { code?: unknown } {
+export function rootCause(error: unknown): Error & { code?: unknown; syscall?: unknown } {
   if (!(error instanceof Error)) return new Error(String(error));
   return error.cause ? rootCause(error.cause) : error;
 }
@@ -15,5 +15,7 @@ const AWAY_MESSAGES =
   /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
 
 export function isDatabaseAway(error: unknown): boolean {
-  return AWAY_CODES.test(sqlState(error)) || AWAY_MESSAGES.test(rootCause(error).message);
+  const { code, message, syscall } = rootCause(error);
+  // A stopped server's Unix socket is gone, which the code alone would show as any missing file.
+  return syscall === 'connect' || AWAY_CODES.test(String(code)) || AWAY_MESSAGES.test(message);
 }

@@ -4,23 +4,49 @@ import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '@/server/paths';
 import type { Database } from './database';
 
-/** Connects to a PostgreSQL server and migrates it, one server at a time. */
-export async function openPostgres(connectionString: string): Promise<Database> {
-  await migrateAlone(connectionString);
-  const pool = new pg.Pool({ connectionString, max: 12, connectionTimeoutMillis: 8000, keepAlive: true });
+const ignore = () => {};
+
+/** A pool on a PostgreSQL server. It connects with the first query. */
+export function connectPostgres(connectionString: string): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 12,
+    connectionTimeoutMillis: 8000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // A lost connection also fails its query, which is where it is answered. Unheard, the event would end the process.
-  const ignore = () => {};
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return { db: drizzle({ client: pool, casing: 'snake_case' }), pool, close: () => pool.end() };
+  reclaimLostConnections(pool);
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    pool,
+    migrate: () => migrateAlone(pool),
+    close: () => pool.end(),
+  };
 }
 
-async function migrateAlone(connectionString: string) {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 8000 });
-  await client.connect();
+// Drizzle never gives back a connection whose `begin` failed, so a few outages would leave the pool without any.
+function reclaimLostConnections(pool: pg.Pool) {
+  const lent = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client)).on('release', (_error, client) => lent.delete(client));
+  pool.on('connect', (client) =>
+    client.once('end', () => {
+      if (!lent.has(client)) return;
+      client.release(true);
+      // Its borrower may still release it, and a second release throws.
+      client.release = ignore;
+    }),
+  );
+}
+
+// Servers that start together would collide. Closing the connection frees the lock.
+async function migrateAlone(pool: pg.Pool) {
+  const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtextextended('migrations', 0))`);
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
   } finally {
-    await client.end();
+    client.release(true);
   }
 }

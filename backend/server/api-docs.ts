@@ -17,7 +17,8 @@ export async function registerApiDocs(app: FastifyInstance) {
   });
   await app.register(swaggerUi, {
     routePrefix: `${API_PREFIX}/docs`,
-    staticCSP: true,
+    // The default policy allows outside hosts, and upgrades requests, which blanks the page on a plain http address.
+    staticCSP: "default-src 'self'; img-src 'self' data:; style-src 'self' 'unsafe-inline'; frame-ancestors 'self'",
     theme: { title: `${APP_NAME} API` },
   });
 }

@@ -13,7 +13,7 @@ const origin = z.url({ protocol: /^https?$/, abort: true }).refine((url) => new 
 const environment = z.object({
   PORT: z.coerce.number().int().min(1).max(65535).default(8000).describe('a port from 1 to 65535'),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()]).default('127.0.0.1').describe('an address or host name'),
-  DATA_DIR: z.string().default('./.nightlife').describe('a folder'),
+  DATA_DIR: z.string().default('./.nightlife').describe('a folder for the embedded database'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
@@ -23,10 +23,15 @@ const environment = z.object({
   TRUST_PROXY: commaList(proxy)
     .optional()
     .describe('a comma-separated list of proxy addresses or ranges, or "loopback"'),
-  DEV_APP_URLS: commaList(z.url()).default([]).describe('a comma-separated list of addresses'),
+  DEV_APP_URLS: commaList(z.url()).default([]).describe('a comma-separated list of addresses of development builds'),
   MAPBOX_TOKEN: z.string().startsWith('pk.').optional().describe('a public Mapbox token, which starts with "pk."'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1).describe('a number above 0'),
 });
+
+/** Each setting with what it takes, for `--help`. */
+export const SETTING_DESCRIPTIONS = Object.entries(environment.shape).map(
+  ([name, schema]) => [name, schema.description!] as const,
+);
 
 export type Settings = ReturnType<typeof readSettings>;
 
@@ -41,7 +46,8 @@ export function readSettings(variables: Record<string, string | undefined>) {
   }
   return {
     port: data.PORT,
-    host: data.HOST,
+    // For this one name Fastify opens a second listener, whose requests it does not wait for when it closes.
+    host: data.HOST === 'localhost' ? '127.0.0.1' : data.HOST,
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL,
     publicUrl: new URL(data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).origin,

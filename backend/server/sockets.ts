@@ -2,9 +2,9 @@ import type { Server as HttpServer } from 'node:http';
 import type { ClientEvents, ServerEvents } from '@nightlife/contract';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { Database } from '@/database/database';
+import { poolForListening } from '@/database/listening';
 import { hashSecret } from '@/features/auth/secrets';
 import { createViewerLookup, type Viewer } from '@/features/auth/viewer';
 import { requireAccess } from './access';
@@ -23,15 +23,6 @@ export type MemberSocket = Socket<ClientEvents, ServerEvents, PeerEvents, Sessio
 export const userRoom = (userId: string) => `user:${userId}`;
 export const sessionRoom = (sessionHash: string) => `session:${sessionHash}`;
 
-// The adapter never gives back a listening connection that broke, so each outage would cost the pool one for good.
-function forAdapter(pool: Pool): Pool {
-  const connect = async () => {
-    const client = await pool.connect();
-    return client.once('end', () => client.release(true));
-  };
-  return { query: pool.query.bind(pool), connect } as unknown as Pool;
-}
-
 /** Socket.IO for onboarded people, joined to the other servers when the database is PostgreSQL. */
 export function createSockets(
   http: HttpServer,
@@ -40,8 +31,8 @@ export function createSockets(
   log: FastifyBaseLogger,
 ): Sockets {
   const io: Sockets = new Server(http, { transports: ['websocket'], serveClient: false, maxHttpBufferSize: 64 * 1024 });
-  if (pool)
-    io.adapter(createAdapter(forAdapter(pool), { errorHandler: (error) => logFailure(log, 'socket adapter', error) }));
+  const errorHandler = (error: Error) => logFailure(log, 'socket adapter', error);
+  if (pool) io.adapter(createAdapter(poolForListening(pool), { errorHandler }));
   const lookUpViewer = createViewerLookup(db);
 
   async function admit(socket: MemberSocket) {
@@ -56,7 +47,13 @@ export function createSockets(
   io.use((socket, next) => {
     admit(socket).then(
       () => next(),
-      (error) => next(new Error(problemFor(error).code)),
+      (error) => {
+        const { code, status } = problemFor(error);
+        if (status < 500) return next(new Error(code));
+        logFailure(log, 'socket connection', error);
+        // A client takes a refusal as final, but tries again by itself when its transport drops.
+        socket.conn.close();
+      },
     );
   });
   io.on('connection', (socket) => void socket.join([userRoom(socket.data.id), sessionRoom(socket.data.sessionHash)]));
