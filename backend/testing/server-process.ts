@@ -9,7 +9,9 @@ import { fileURLToPath } from 'node:url';
 
 // Runs the built command as an operator would, for the fault tests and the browser tests alike.
 
-const BUILT_COMMAND = fileURLToPath(new URL('../dist/nightlife.js', import.meta.url));
+/** The package check sets INSTALLED_COMMAND to try an installed copy instead. */
+export const BUILT_COMMAND =
+  process.env.INSTALLED_COMMAND ?? fileURLToPath(new URL('../dist/nightlife.js', import.meta.url));
 
 /** A new empty folder. Whoever asks for it removes it. */
 export const temporaryFolder = () => mkdtempSync(join(tmpdir(), 'nightlife-'));
@@ -73,9 +75,9 @@ export async function startServer({ command = 'serve', env = {}, ...options } = 
 }
 
 /** Runs a command to its end. */
-export function runCommand(args, env = {}) {
+export function runCommand(args, env = {}, program = BUILT_COMMAND) {
   const folder = temporaryFolder();
-  const { status, stdout, stderr } = spawnSync(process.execPath, [BUILT_COMMAND, ...args], {
+  const { status, stdout, stderr } = spawnSync(process.execPath, [program, ...args], {
     ...isolated(folder, env),
     encoding: 'utf8',
     timeout: 120_000,
