@@ -1,11 +1,13 @@
 import type { ListPlace } from '@/services/api/nights';
 import { useMe } from './use-me';
-import { useAppSelector } from './use-store';
+import { useAppSelector, useOffline } from './use-store';
 
 /** Where lists are for: the position if there is one, else the saved city. */
 export function usePlace() {
   const { locationEnabled, cityId } = useMe();
   const position = useAppSelector((state) => state.position);
+  // A choice cannot be saved offline, and the kept list is more use than a picker.
+  const offline = useOffline();
   const point = locationEnabled ? position.point : undefined;
   const status = !locationEnabled ? 'off' : position.status === 'off' ? 'looking' : position.status;
   const place: ListPlace | undefined = point ?? (cityId ? { cityId } : undefined);
@@ -15,6 +17,6 @@ export function usePlace() {
     point,
     status,
     fault: failed ? position.fault : undefined,
-    mustChoose: failed && (!cityId || Boolean(position.needsChoice)),
+    mustChoose: failed && (!cityId || (Boolean(position.needsChoice) && !offline)),
   };
 }

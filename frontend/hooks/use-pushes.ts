@@ -13,10 +13,14 @@ export function useOpenAlert() {
     if (typeof nightId === 'string' && kind !== 'night_cancelled')
       navigation.navigate('Night', { id: nightId, date: occurrenceDate ?? undefined });
     else
-      navigation.navigate('Tabs', {
-        screen: 'Profile',
-        params: { part: kind === 'friend_request' ? 'friends' : 'alerts' },
-      });
+      navigation.navigate(
+        'Tabs',
+        {
+          screen: 'Profile',
+          params: { part: kind === 'friend_request' ? 'friends' : 'alerts' },
+        },
+        { pop: true },
+      );
   };
 }
 

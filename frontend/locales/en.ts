@@ -170,6 +170,8 @@ export const english = {
   profile: {
     you: 'You',
     friends: 'Friends',
+    friendsWithRequests_one: 'Friends · {{count}} request',
+    friendsWithRequests_other: 'Friends · {{count}} requests',
     alerts: 'Alerts',
     level: 'Level {{level}}',
     attended_one: '{{count}} night attended',
@@ -246,6 +248,7 @@ export const english = {
     chooseType: 'Choose a type',
     start: 'Start',
     startHint: "In the venue's local time.",
+    atVenue: "{{time}}, in the venue's local time.",
     end: 'End (optional)',
     endHint: 'Without an end, it lasts six hours.',
     chooseTime: 'Choose date and time',

@@ -3,14 +3,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import { useLocating } from '@/hooks/use-locating';
 import { usePushes } from '@/hooks/use-pushes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { NightScreen } from '@/screens/night';
 import { TodayScreen } from '@/screens/today';
 import { connectLive } from '@/services/live';
-import { usePalette, WIDE_FROM } from '@/styles/theme';
+import { usePalette, useWide } from '@/styles/theme';
 import { deferred, preloadBundles } from './deferred';
 import { linking, type StackRoutes, type TabRoutes } from './routes';
 import { TabPill } from './tab-pill';
@@ -30,7 +30,7 @@ const ModerationScreen = deferred('screens', 'ModerationScreen');
 const PrivacyScreen = deferred('screens', 'PrivacyScreen');
 
 function Tabs() {
-  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const wide = useWide();
   usePushes();
   return (
     <Tab.Navigator

@@ -43,20 +43,18 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
             role="tab"
             aria-selected={selected}
             label={count > 0 ? t('tabs.withRequests', { tab: title, count }) : title}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={[styles.tab, wide ? styles.railTab : styles.pillTab, selected && styles.selected]}
           >
-            <View>
-              <Icon name={ICONS[name]} size={21} tone={tone} />
-              {count > 0 && (
-                <View style={styles.count}>
-                  <Badge text={String(count)} fill="highlight" />
-                </View>
-              )}
-            </View>
+            <Icon name={ICONS[name]} size={21} tone={tone} />
             <Words size="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {title}
             </Words>
+            {count > 0 && (
+              <View style={styles.count}>
+                <Badge text={String(count)} fill="highlight" />
+              </View>
+            )}
           </Tappable>
         );
       })}
@@ -79,5 +77,5 @@ const useStyles = themedStyles((palette) => ({
   pillTab: { flex: 1, borderRadius: RADII.pill },
   railTab: { paddingVertical: 10, borderRadius: RADII.control },
   selected: { backgroundColor: palette.chromeRaised },
-  count: { position: 'absolute', top: -4, left: 16, flexDirection: 'row', width: 40 },
+  count: { position: 'absolute', top: 2, left: '56%' },
 }));

@@ -27,7 +27,7 @@ function OwnNightCard({ night, onPress }: { night: NightSummary; onPress: () => 
   return (
     <PosterCard
       thumbnailUrl={night.thumbnailUrl}
-      label={[title, t(`status.${standing}`), where, going]}
+      label={[title, where, t(`status.${standing}`), going]}
       onPress={onPress}
     >
       <Words size="heading" numberOfLines={2}>

@@ -33,7 +33,7 @@ export function ProfileScreen({ route, navigation }: BottomTabScreenProps<TabRou
   const part: ProfilePart = asked === 'friends' || asked === 'alerts' ? asked : 'you';
   const options = {
     you: t('profile.you'),
-    friends: t('profile.friends') + (requests ? ` (${requests})` : ''),
+    friends: requests ? t('profile.friendsWithRequests', { count: requests }) : t('profile.friends'),
     alerts: t('profile.alerts'),
   };
   return (

@@ -38,7 +38,7 @@ export function WelcomeScreen() {
   return (
     <ScrollView role="main" style={useSurfaces().page} contentContainerStyle={{ flexGrow: 1 }}>
       <View style={[styles.hero, { paddingTop: insets.top + 16 }]}>
-        <Image alt="" source={require('@/assets/mark.png')} style={styles.mark} />
+        <Image accessibilityLabel="" source={require('@/assets/mark.png')} style={styles.mark} />
         <Words size="label" tone="onChromeHint">
           {APP_NAME}
         </Words>

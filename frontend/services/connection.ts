@@ -1,6 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { store, type Thunk } from '@/store/store';
+import type { Store } from '@/store/store';
 import { accountApi } from './api/account';
 import { api, TOPICS } from './api/base';
 
@@ -16,7 +16,7 @@ export function onReturnToApp(handler: () => void): () => void {
 }
 
 /** While offline, keeps asking the server. When it answers, or the person returns to the app, reloads what is shown. */
-export const watchConnection = (): Thunk<() => void> => (dispatch, getState) => {
+export function watchConnection({ dispatch, getState, subscribe }: Store): () => void {
   let offline = false;
   let checking = false;
   const check = async () => {
@@ -29,7 +29,7 @@ export const watchConnection = (): Thunk<() => void> => (dispatch, getState) => 
   const timer = setInterval(() => offline && AppState.currentState !== 'background' && void check(), RECHECK_MS);
   const network = addNetworkStateListener(() => void dispatch(checkServer()));
   const stopReturns = onReturnToApp(() => dispatch(refreshEverything()));
-  const unsubscribe = store.subscribe(() => {
+  const unsubscribe = subscribe(() => {
     const backOnline = offline && !getState().notices.offline;
     offline = getState().notices.offline;
     if (backOnline) dispatch(refreshEverything());
@@ -41,4 +41,4 @@ export const watchConnection = (): Thunk<() => void> => (dispatch, getState) => 
     stopReturns();
     unsubscribe();
   };
-};
+}

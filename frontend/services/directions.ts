@@ -1,9 +1,9 @@
 import type { Point } from '@nightlife/contract/distance';
-import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
 import { toastShown } from '@/store/notices';
 import type { Thunk } from '@/store/store';
+import { openOutside } from './page-address';
 
 export type Destination = Point & { venueName: string };
 
@@ -24,5 +24,5 @@ function thisSystem() {
 export const openDirections =
   (destination: Destination): Thunk =>
   (dispatch) => {
-    openURL(directionsLink(destination, thisSystem())).catch(() => dispatch(toastShown(i18n.t('map.noMapsApp'))));
+    openOutside(directionsLink(destination, thisSystem())).catch(() => dispatch(toastShown(i18n.t('map.noMapsApp'))));
   };

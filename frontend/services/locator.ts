@@ -25,19 +25,22 @@ export const locate =
     const mine = reason === 'again' ? choice : ++choice;
     const position = () => getState().position;
     const isWaiting = () => mine === choice && ['looking', 'slow'].includes(position().status);
-    const fail = (fault: LocationFault) =>
-      dispatch(positionChanged({ status: 'failed', fault, needsChoice: reason === 'asked' || position().needsChoice }));
+    function fail(fault: LocationFault) {
+      const refused = fault === 'denied' || fault === 'blocked' || (fault === 'servicesOff' && reason === 'asked');
+      dispatch(
+        positionChanged({
+          status: 'failed',
+          fault,
+          needsChoice: reason === 'again' ? position().needsChoice : refused,
+        }),
+      );
+    }
 
     const timers = [];
     if (reason !== 'again') {
       dispatch(positionChanged({ status: 'looking' }));
       timers.push(setTimeout(() => isWaiting() && dispatch(positionChanged({ status: 'slow' })), SLOW_AFTER_MS));
-      timers.push(
-        setTimeout(
-          () => isWaiting() && dispatch(positionChanged({ status: 'failed', fault: 'noFix' })),
-          FIX_PATIENCE_MS,
-        ),
-      );
+      timers.push(setTimeout(() => isWaiting() && fail('noFix'), FIX_PATIENCE_MS));
     }
     const reading = await readPosition({
       ask: reason === 'asked' || (reason === 'start' && (await isPermissionOpen())),

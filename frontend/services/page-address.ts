@@ -1,3 +1,7 @@
+import { openURL } from 'expo-linking';
+
+export const openOutside = (url: string): Promise<unknown> => openURL(url);
+
 // Phones have no address bar; the web twin of this file does the work.
 
 export const currentPath = () => '/';

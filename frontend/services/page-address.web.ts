@@ -1,5 +1,8 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
+// In a new tab: expo-linking would replace the app.
+export const openOutside = async (url: string) => window.open(url, '_blank', 'noopener');
+
 export const currentPath = () => (location.pathname === '/auth' ? '/' : location.pathname + location.search);
 
 export const showPath = (path: string) => history.replaceState(null, '', path);

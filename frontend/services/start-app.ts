@@ -3,7 +3,7 @@ import debounce from 'lodash.debounce';
 import { restoreLanguage } from '@/locales/i18n';
 import { savedRestored, type SavedState } from '@/store/saved';
 import { sessionBegan, sessionEnded } from '@/store/session';
-import { store, type Thunk } from '@/store/store';
+import type { Store } from '@/store/store';
 import { api } from './api/base';
 import { watchConnection } from './connection';
 import { forgetSession, restoreSession, storeChangedParts } from './device-storage';
@@ -13,7 +13,8 @@ import { showRefusal } from './refusals';
 import { finishSignIn, isSignInLink } from './sign-in';
 
 /** Restores the session and starts what runs for as long as the app does. Returns the function that stops it. */
-export const startApp = (): Thunk<() => void> => (dispatch, getState) => {
+export function startApp(store: Store): () => void {
+  const { dispatch, getState } = store;
   if (handOverToOpener()) return () => {};
 
   const followLink = async (url: string | null) => {
@@ -32,12 +33,12 @@ export const startApp = (): Thunk<() => void> => (dispatch, getState) => {
   })();
 
   const links = Linking.addEventListener('url', ({ url }) => void followLink(url));
-  const stops = [() => links.remove(), mirrorToDevice(), dispatch(watchConnection())];
+  const stops = [() => links.remove(), mirrorToDevice(store), watchConnection(store)];
   return () => stops.forEach((stop) => stop());
-};
+}
 
 /** Keeps the device's copy in step with the store, and wipes it however the session ends. */
-function mirrorToDevice() {
+function mirrorToDevice(store: Store) {
   let { token } = store.getState().session;
   let stored: SavedState = {};
   const write = debounce(

@@ -8,7 +8,7 @@ export interface PositionState {
   status: 'off' | 'looking' | 'slow' | 'found' | 'failed';
   point?: Point;
   fault?: LocationFault;
-  /** The person just asked for their location and it failed, so the city picker should open. */
+  /** Location was refused, so the city picker should open. */
   needsChoice?: boolean;
 }
 

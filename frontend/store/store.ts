@@ -17,6 +17,6 @@ export const createStore = () =>
     middleware: (defaults) => defaults().concat(api.middleware),
   });
 
-export const store = createStore();
-export type Dispatch = typeof store.dispatch;
+export type Store = ReturnType<typeof createStore>;
+export type Dispatch = Store['dispatch'];
 export type Thunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;

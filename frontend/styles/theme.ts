@@ -1,11 +1,10 @@
 import { PALETTES, type Palette } from '@nightlife/contract/palette';
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 
 export type { Palette };
 
 export const GUTTER = 16;
 export const TOUCH = 44;
-export const WIDE_FROM = 768;
 export const RADII = { badge: 8, banner: 12, control: 14, card: 20, sheet: 24, pill: 999 };
 
 export const TYPE = {
@@ -30,6 +29,8 @@ export const layout = StyleSheet.create({
 });
 
 const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useWide = () => useWindowDimensions().width >= 768;
 
 export const usePalette = () => PALETTES[useScheme()];
 

@@ -15,6 +15,7 @@ const TILE_CREDIT =
 const NAMES_FROM_ZOOM = 8;
 // Without streets, a closer view would show nothing but land.
 const OUTLINE_FIT_ZOOM = 9;
+const THUMB_SIZED_ZOOM = `.leaflet-container .leaflet-bar a { width: ${TOUCH}px; height: ${TOUCH}px; line-height: ${TOUCH}px }`;
 const NO_ICON = divIcon({ className: '', iconSize: [0, 0] });
 
 /** Without a token the web draws the country's outline. */
@@ -35,6 +36,7 @@ export function VenueMap({ token, bounds, venues, onPick, onFailure }: VenueMapP
 
   return (
     <div style={{ flex: 1, display: 'flex', background: palette.tint, isolation: 'isolate' }}>
+      <style>{THUMB_SIZED_ZOOM}</style>
       <MapContainer
         bounds={bounds}
         zoomSnap={0.25}

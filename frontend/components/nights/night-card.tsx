@@ -33,7 +33,7 @@ export const NightCard = memo(function NightCard({ card, nameCity = isFar(card) 
   return (
     <PosterCard
       thumbnailUrl={card.thumbnailUrl}
-      label={[card.title, type, time, venue, distance, crowd, friends, own]}
+      label={[card.title, time, distance, venue, crowd, type, friends, own]}
       onPress={() => navigation.navigate('Night', { id: card.id, date: card.occurrenceDate })}
     >
       <Words size="heading" numberOfLines={2}>
@@ -59,7 +59,7 @@ export const NightCard = memo(function NightCard({ card, nameCity = isFar(card) 
           {crowd}
         </Words>
       </IconLine>
-      <View style={[layout.wrap, { gap: 5 }]}>
+      <View style={layout.wrap}>
         <Badge text={type} />
         {friends && <Badge text={friends} fill="highlight" />}
         {own && <Badge text={own} fill="action" />}

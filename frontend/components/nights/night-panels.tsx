@@ -31,9 +31,9 @@ export function NightHeadline({ night }: { night: NightDetail }) {
     <>
       {thumbnail && (
         <View style={styles.posterFrame}>
-          <Image alt="" aria-hidden source={thumbnail} blurRadius={24} style={styles.backdrop} />
+          <Image accessibilityLabel="" aria-hidden source={thumbnail} blurRadius={24} style={styles.backdrop} />
           <Image
-            alt={t('night.poster', { title: night.title })}
+            accessibilityLabel={t('night.poster', { title: night.title })}
             source={posterSource(night.posterUrl) ?? thumbnail}
             contentFit="contain"
             style={layout.fill}
@@ -57,6 +57,7 @@ export function NightHeadline({ night }: { night: NightDetail }) {
 /** `whole` is false while only the card is known, which has the number of friends but not their names. */
 export function CrowdPanel({ night, whole }: { night: NightDetail; whole: boolean }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { goingCount, universityCount } = useGoingState(night);
   return (
     <Panel title={t('night.going', { count: goingCount })}>
@@ -77,7 +78,11 @@ export function CrowdPanel({ night, whole }: { night: NightDetail; whole: boolea
       {night.friendsGoing.length > 0 && (
         <View style={layout.wrap}>
           {night.friendsGoing.map(({ id, displayName }) => (
-            <Badge key={id} text={displayName} fill="highlight" />
+            <View key={id} style={styles.friend}>
+              <Words size="label" tone="onHighlight">
+                {displayName}
+              </Words>
+            </View>
           ))}
         </View>
       )}
@@ -112,6 +117,13 @@ export function VenuePanel({ night: { lat, lng, venueName, address, cityId, dist
 }
 
 const useStyles = themedStyles((palette) => ({
-  posterFrame: { height: 300, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: palette.chrome },
+  friend: {
+    flexShrink: 1,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.highlight,
+  },
+  posterFrame: { height: 260, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: palette.chrome },
   backdrop: { position: 'absolute', width: '100%', height: '100%', opacity: 0.55 },
 }));

@@ -18,7 +18,13 @@ export function Thumbnail({
     <View aria-hidden style={styles.frame}>
       <Icon name="image-outline" size={24} tone="hint" />
       {path && (
-        <Image alt="" source={posterSource(path)} recyclingKey={path} contentFit={contentFit} style={styles.picture} />
+        <Image
+          accessibilityLabel=""
+          source={posterSource(path)}
+          recyclingKey={path}
+          contentFit={contentFit}
+          style={styles.picture}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER, layout, RADII, usePalette, type Palette } from '@/styles/theme';
+import { GUTTER, layout, RADII, usePalette, useWide, type Palette } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Words } from './text';
@@ -34,6 +34,8 @@ export function Chip({ title, active, onPress, role = 'checkbox', icon }: ChipPr
 }
 
 export function ChipRow({ children }: { children: ReactNode }) {
+  // A mouse cannot swipe sideways.
+  if (useWide()) return <View style={[layout.column, styles.row, styles.wrapped]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -88,7 +90,8 @@ export function Badge({ text, fill = 'tint' }: { text: string; fill?: keyof type
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  row: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 8 },
+  row: { paddingHorizontal: GUTTER, paddingVertical: 4, columnGap: 8 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,151 @@
+import { EventEmitter } from 'node:events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { io } from 'socket.io-client';
+import { App } from '@/app';
+
+export const CARD = {
+  id: 'night-1',
+  occurrenceDate: '2027-01-14',
+  title: 'Test night',
+  type: 'party',
+  thumbnailUrl: '/thumbnail.jpg',
+  venueName: 'Café & Cª (Sé)',
+  lat: 40.2094,
+  lng: -8.4198,
+  cityId: 'coimbra',
+  startAt: '2027-01-14T23:00:00.000Z',
+  endAt: '2027-01-15T05:00:00.000Z',
+  localStart: '2027-01-14T23:00',
+  localEnd: '2027-01-15T05:00',
+  timeZone: 'Europe/Lisbon',
+  weekly: false,
+  distanceKm: null,
+  goingCount: 2,
+  universityCount: null,
+  friendCount: 0,
+  going: false,
+};
+
+const page = (...items) => ({ items, nextCursor: null });
+
+function listenable(emitter, event) {
+  return (handler) => {
+    emitter.on(event, handler);
+    return { remove: () => emitter.off(event, handler) };
+  };
+}
+
+/** A stand-in for a phone and for the server's answers. The browser tests run the same screens against the real server. */
+export function setUpPhone() {
+  const phone = {};
+
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date('2027-01-14T19:00Z') });
+    jest.clearAllMocks();
+    await AsyncStorage.clear();
+    const system = new EventEmitter().setMaxListeners(0);
+    const keychain = new Map([['session-token', 'token']]);
+    await AsyncStorage.setItem('has:session-token', 'yes');
+
+    const me = {
+      id: 'me',
+      onboarded: true,
+      displayName: 'Test Person',
+      tag: 'AB23',
+      universityId: null,
+      cityId: 'coimbra',
+      locationEnabled: false,
+      role: 'organizer',
+      goingCount: 0,
+      level: 1,
+      nextLevelAt: 1,
+      alerts: {},
+    };
+    const card = { ...CARD };
+    const answers = {
+      'GET /health': () => ({}),
+      'GET /config': () => ({ mapboxToken: 'pk.test' }),
+      'POST /auth/session': () => ({ token: 'new token' }),
+      'GET /me': () => me,
+      'PATCH /me': (changes) => Object.assign(me, changes),
+      'GET /me/nights': () => page(),
+      'GET /cities': () => page({ id: 'coimbra', name: 'Coimbra', lat: 40.2, lng: -8.42, timeZone: 'Europe/Lisbon' }),
+      'GET /universities': () => page(),
+      'GET /friends': () => ({ friends: [], incoming: [], outgoing: [] }),
+      'GET /today': () => ({
+        now: page(),
+        later: page(),
+        tonight: page(card),
+        weekend: page(),
+        nearestCityId: 'coimbra',
+      }),
+      'GET /nights/pins': () => page(card),
+      'GET /nights/night-1': () => ({
+        ...card,
+        posterUrl: null,
+        address: '',
+        status: 'published',
+        lineup: [],
+        friendsGoing: [],
+      }),
+      'POST /nights/night-1/going': () => Object.assign(card, { going: true, goingCount: card.goingCount + 1 }),
+    };
+    Object.assign(phone, { system, keychain, me, card, answers, calls: [], sockets: [] });
+    phone.callsTo = (route) => phone.calls.filter((call) => call.route === route);
+
+    global.fetch = async (url, { method = 'GET', body } = {}) => {
+      const { pathname, search } = new URL(url);
+      const call = { route: `${method} ${pathname.replace('/api/v1', '')}`, search, body: body && JSON.parse(body) };
+      phone.calls.push(call);
+      const json = JSON.stringify(answers[call.route](call.body));
+      return { ok: true, status: 200, json: async () => JSON.parse(json) };
+    };
+    io.mockImplementation(() => {
+      const socket = Object.assign(new EventEmitter(), {
+        connect: jest.fn(() => socket),
+        disconnect: jest.fn(() => socket),
+      });
+      phone.sockets.push(socket);
+      return socket;
+    });
+    jest
+      .spyOn(AppState, 'addEventListener')
+      .mockImplementation((event, handler) => listenable(system, `app ${event}`)(handler));
+    SecureStore.getItemAsync.mockImplementation(async (name) => keychain.get(name) ?? null);
+    SecureStore.setItemAsync.mockImplementation(async (name, value) => void keychain.set(name, value));
+    SecureStore.deleteItemAsync.mockImplementation(async (name) => void keychain.delete(name));
+    Linking.getInitialURL.mockResolvedValue(null);
+    Linking.useLinkingURL.mockReturnValue(null);
+    Linking.addEventListener.mockImplementation((_, handler) => listenable(system, 'link')(handler));
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+    Notifications.getLastNotificationResponse.mockReturnValue(null);
+    Notifications.addNotificationResponseReceivedListener.mockImplementation(listenable(system, 'push'));
+  });
+
+  afterEach(async () => {
+    await phone.wait(3000);
+    cleanup();
+    jest.clearAllTimers();
+  });
+
+  phone.wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
+  phone.emit = async (emitter, ...event) => {
+    await act(async () => void emitter.emit(...event));
+    await phone.wait();
+  };
+  phone.start = async () => {
+    render(<App />);
+    for (let step = 0; step < 4; step++) await phone.wait(100);
+  };
+  return phone;
+}
+
+export const control = (name, role = 'button') => screen.getByRole(role, { name });
