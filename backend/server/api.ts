@@ -6,6 +6,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { createViewerLookup, type Viewer } from '@/features/auth/viewer';
+import { bytesOf } from '@/features/today/encoded-json';
 import { createListViewerLookup } from '@/features/today/list-viewer';
 import { gateFor } from './access';
 import type { Context } from './context';
@@ -60,8 +61,8 @@ export function registerApi(api: FastifyInstance, context: Context, limit: RateL
           reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
           const answer = await handle({ viewer, params, query, body, request, reply });
           if (answer === undefined) return reply.status(204).send();
-          reply.type(endpoint.produces ?? 'application/json');
-          return answer instanceof Serialized ? answer.json : answer;
+          reply.type(endpoint.produces ?? 'application/json; charset=utf-8');
+          return answer instanceof Serialized ? bytesOf(answer.json) : answer;
         },
       });
     });

@@ -4,6 +4,7 @@ import { and, between, eq, gt, sql } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import type { Db } from '@/database/database';
 import { sessions, users } from '@/database/schema';
+import { parameter } from '@/features/prepared';
 import { SESSION_MS } from './sessions';
 
 /** The person behind a request, as they are in the database at that moment. */
@@ -31,12 +32,12 @@ const viewerFields = {
 
 /** One statement that finds the viewers of many sessions, with any `extra` fields, and records the sessions' use. */
 export function prepareViewerQuery<Extra extends object>(db: Db, name: string, extra: SelectedFields) {
-  const asked = sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`;
-  const expiry = sql`${sql.placeholder('expiry')}`;
+  const asked = sql`${sessions.tokenHash} = any(${parameter('hashes', 'text[]')})`;
+  const expiry = parameter('expiry', 'timestamptz');
   const touch = db
     .update(sessions)
-    .set({ lastUsedAt: sql`${sql.placeholder('now')}` })
-    .where(and(asked, between(sessions.lastUsedAt, expiry, sql`${sql.placeholder('touchBefore')}`)))
+    .set({ lastUsedAt: parameter('now', 'timestamptz') })
+    .where(and(asked, between(sessions.lastUsedAt, expiry, parameter('touchBefore', 'timestamptz'))))
     .returning({ tokenHash: sessions.tokenHash });
   const query = db
     .with(db.$with('touched').as(touch))

@@ -1,4 +1,5 @@
-import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Person } from '@nightlife/contract';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { users } from '@/database/schema';
 
@@ -11,29 +12,23 @@ export const friendIdsOf = (userId: string | SQLWrapper) => sql`(
 
 export const personFields = { id: users.id, displayName: sql<string>`${users.displayName}`, tag: users.tag };
 
-const isFriendOf = (userId: string) => sql`${users.id} = any(array${friendIdsOf(userId)})`;
-
 export function friendsOf(db: Db, userId: string) {
   return db
     .select({ ...personFields, universityId: users.universityId, alerts: users.alerts })
     .from(users)
-    .where(isFriendOf(userId));
+    .where(sql`${users.id} = any(array${friendIdsOf(userId)})`);
 }
 
 const collator = new Intl.Collator('pt');
 export const byName = (a: { displayName: string }, b: { displayName: string }) =>
   collator.compare(a.displayName, b.displayName);
 
-/** Starts from the viewer's friends, so the size of the crowd makes no difference. */
-export async function friendsGoingTo(db: Db, viewerId: string, occurrenceId: number) {
-  const isGoing = sql`exists (select from attendances mark where mark.occurrence_id = ${occurrenceId} and mark.user_id = users.id offset 0)`;
-  return (
-    await db
-      .select(personFields)
-      .from(users)
-      .where(and(isFriendOf(viewerId), isGoing))
-  ).sort(byName);
-}
+/** As a JSON list. It starts from the viewer's friends, so the size of the crowd makes no difference. */
+export const friendsGoingTo = (viewerId: SQLWrapper, occurrenceId: SQLWrapper) => sql<Omit<Person, 'tag'>[]>`(
+  select coalesce(json_agg(json_build_object('id', person.id, 'displayName', person.display_name)), '[]')
+  from ${friendIdsOf(viewerId)} friend, lateral (
+    select users.id, users.display_name from attendances mark, users
+    where mark.occurrence_id = ${occurrenceId} and mark.user_id = friend.id and users.id = mark.user_id offset 0) person)`;
 
 export async function findPerson(db: Db, userId: string) {
   const [person] = await db.select(personFields).from(users).where(eq(users.id, userId));

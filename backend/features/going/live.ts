@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { faultsOf, watchRequest, type ServerEvents } from '@nightlife/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '@/database/database';
@@ -9,7 +10,8 @@ import type { RateLimiter } from '@/server/rate-limits';
 import { sessionRoom, userRoom, type Sockets } from '@/server/sockets';
 import { Watchers } from './watchers';
 
-const SEND_EVERY_MS = 150;
+// A change is sent at once, and those that follow within this time are sent together.
+const MERGE_MS = 400;
 // Catches what another server announced while this one could not hear it.
 const RECHECK_EVERY_MS = 3000;
 const SESSION_CHECK_EVERY_MS = 60_000;
@@ -34,8 +36,11 @@ export type Live = ReturnType<typeof startLive>;
 /** What the routes tell open apps, on whichever server those are. Call it after the change is committed. */
 export function startLive({ io, db, board, limit, log, hasPeers }: LiveParts) {
   const watchers = new Watchers(io, db);
+  const sending = startJob(log, 'live counts', MERGE_MS, async () => {
+    if (await watchers.sendChanges()) await pause(MERGE_MS);
+  });
   const jobs = [
-    startJob(log, 'live counts', SEND_EVERY_MS, () => watchers.sendChanges()),
+    sending,
     startJob(log, 'live recheck', RECHECK_EVERY_MS, async () => watchers.suspectAll()),
     startJob(log, 'socket sessions', SESSION_CHECK_EVERY_MS, () => watchers.dropEndedSessions()),
   ];
@@ -45,6 +50,7 @@ export function startLive({ io, db, board, limit, log, hasPeers }: LiveParts) {
       for (const entry of board.entriesOf(nightId)) entry.tallyChangedAt = performance.now();
       watchers.suspect(nightId);
     }
+    void sending.run();
   }
 
   io.on('counts:changed', noteChanges);

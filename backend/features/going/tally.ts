@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { isAnyOf, type Db } from '@/database/database';
 import { occurrences, users, type OccurrenceRow } from '@/database/schema';
+import { parameter } from '@/features/prepared';
 
 /** The stored counts of an occurrence. One that nobody ever marked has none. */
 export type Tally = OccurrenceRow;
@@ -26,8 +27,8 @@ export function prepareUnendedTallies(db: Db): (nightIds: readonly string[]) => 
     .from(occurrences)
     .where(
       and(
-        sql`${occurrences.nightId} = any(${sql.placeholder('nightIds')})`,
-        gt(occurrences.endAt, sql`${sql.placeholder('now')}`),
+        sql`${occurrences.nightId} = any(${parameter('nightIds', 'uuid[]')})`,
+        gt(occurrences.endAt, parameter('now', 'timestamptz')),
       ),
     )
     .prepare('unended_tallies');

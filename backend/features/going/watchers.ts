@@ -71,14 +71,14 @@ export class Watchers {
     this.suspected = new Set(this.byNight.keys());
   }
 
-  /** Sends the counts of the suspected nights that did change. */
-  async sendChanges() {
-    if (this.suspected.size === 0) return;
+  /** Sends the counts of the suspected nights that did change. Returns whether any did. */
+  async sendChanges(): Promise<boolean> {
+    if (this.suspected.size === 0) return false;
     const suspected = [...this.suspected];
     this.suspected.clear();
     const isNews = (tally: Tally) => this.byNight.get(tally.nightId!)?.sent.get(tally.id) !== versionOf(tally);
     const changed = (await this.readTallies(suspected)).filter(isNews);
-    if (changed.length === 0) return;
+    if (changed.length === 0) return false;
 
     const socketsOf = (tally: Tally) => [...(this.byNight.get(tally.nightId!)?.sockets ?? [])];
     const recipients = changed.map(socketsOf);
@@ -104,6 +104,7 @@ export class Watchers {
         this.io.local.to(ids).emit('going:update', updateFor({ universityId }, tally));
       this.byNight.get(tally.nightId!)?.sent.set(tally.id, versionOf(tally));
     }
+    return true;
   }
 
   dropEndedSessions() {

@@ -3,7 +3,7 @@ import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { transact, type Db } from '@/database/database';
 import { nights, reports, type NightRow } from '@/database/schema';
-import { findNight } from '@/features/nights/find-night';
+import { lockNight } from '@/features/nights/find-night';
 import { canSee } from '@/features/nights/visibility';
 import { reviseNights } from '@/features/today/revisions';
 import { lockUser } from '@/features/users/lock-user';
@@ -30,7 +30,7 @@ export function moderationRoutes({ db }: Context) {
     (status: 'published' | 'hidden') =>
     ({ viewer, params }: Call<'hideNight' | 'restoreNight'>) =>
       transact(db, async (tx) => {
-        const night = await findNight(tx, viewer, params.id, 'update');
+        const night = await lockNight(tx, viewer, params.id);
         if (night.status === 'draft') throw new Problem('wrong_state', 'A draft is not published.');
         await tx.update(reports).set({ status: 'resolved' }).where(eq(reports.nightId, night.id));
         await setStatus(tx, night, status);
@@ -43,7 +43,7 @@ export function moderationRoutes({ db }: Context) {
     reportNight: ({ viewer, params, body }) =>
       transact(db, async (tx) => {
         await lockUser(tx, viewer.id);
-        const night = await findNight(tx, viewer, params.id, 'update');
+        const night = await lockNight(tx, viewer, params.id);
         if (!canSee(viewer, night)) throw notFound('night');
         await tx
           .insert(reports)

@@ -1,7 +1,8 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { nights } from '@/database/schema';
 import type { Viewer } from '@/features/auth/viewer';
+import { parameter } from '@/features/prepared';
 import { notFound } from '@/server/problem';
 import { canOpen } from './visibility';
 
@@ -14,13 +15,24 @@ export const audienceFields = {
 
 const reported = sql<boolean>`exists (select from reports where reports.night_id = nights.id)`;
 
-/** A night that the viewer may open. One that they may not is the same 404 as one that does not exist. */
-export async function findNight(db: Db, viewer: Viewer, id: string, lock?: 'update') {
-  const query = db
+const selectNight = (db: Db, id: string | SQLWrapper) =>
+  db
     .select({ ...getTableColumns(nights), reported })
     .from(nights)
     .where(eq(nights.id, id));
-  const [night] = await (lock ? query.for(lock) : query);
+
+/** A night that the viewer may not open is the same 404 as one that does not exist. */
+function opened(viewer: Viewer, [night]: Awaited<ReturnType<typeof selectNight>>) {
   if (!night || !canOpen(viewer, night)) throw notFound('night');
   return night;
+}
+
+export function prepareNightFinder(db: Db) {
+  const query = selectNight(db, parameter('id', 'uuid')).prepare('night');
+  return async (viewer: Viewer, id: string) => opened(viewer, await query.execute({ id }));
+}
+
+/** Finds a night that the viewer may open, and locks it until the transaction ends. */
+export async function lockNight(tx: Db, viewer: Viewer, id: string) {
+  return opened(viewer, await selectNight(tx, id).for('update'));
 }

@@ -1,11 +1,13 @@
 import type { Context } from '@/server/context';
 import type { SomeHandlers } from '@/server/handlers';
-import { nightDetail } from './detail';
-import { findNight } from './find-night';
+import { createDetailReader } from './detail';
+import { prepareNightFinder } from './find-night';
 
 export function nightRoutes({ db }: Context) {
+  const findNight = prepareNightFinder(db);
+  const readDetail = createDetailReader(db);
+
   return {
-    readNight: async ({ viewer, params, query }) =>
-      nightDetail(db, viewer, await findNight(db, viewer, params.id), query),
+    readNight: async ({ viewer, params, query }) => readDetail(viewer, await findNight(viewer, params.id), query),
   } satisfies SomeHandlers;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { nights, occurrences, type NightRow } from '@/database/schema';
 import type { Viewer } from '@/features/auth/viewer';
 import { describeNight } from '@/features/nights/describe';
-import { nightDetail, shownOccurrence } from '@/features/nights/detail';
+import { createDetailReader, shownOccurrence } from '@/features/nights/detail';
 import type { Context } from '@/server/context';
 import type { SomeHandlers } from '@/server/handlers';
 import { cursorInstant, decodeCursor, pageOf } from '@/server/paging';
@@ -13,10 +13,12 @@ import { createNight, deleteNight, updateNight } from './save-night';
 const newestCursor = z.tuple([cursorInstant, id]);
 
 export function organizingRoutes({ db, live, alerts }: Context) {
+  const readDetail = createDetailReader(db);
+
   async function afterSaving(viewer: Viewer, night: NightRow) {
     live.countsChanged([night.id]);
     await alerts.announceSoon();
-    return nightDetail(db, viewer, night);
+    return readDetail(viewer, night);
   }
 
   async function summarize(page: NightRow[]) {

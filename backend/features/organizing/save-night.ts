@@ -6,7 +6,7 @@ import { announceArtists } from '@/features/alerts/artist-alerts';
 import type { Viewer } from '@/features/auth/viewer';
 import { requireCatalogRows } from '@/features/catalog/references';
 import { venueCity } from '@/features/geo/venue-city';
-import { findNight } from '@/features/nights/find-night';
+import { lockNight } from '@/features/nights/find-night';
 import { lastOccurrence, occurrenceAt } from '@/features/nights/recurrence';
 import { requireOwnPoster } from '@/features/posters/store';
 import { reviseNights } from '@/features/today/revisions';
@@ -55,7 +55,7 @@ export function deleteNight(db: Db, viewer: Viewer, id: string): Promise<void> {
 
 async function lockOwnNight(tx: Db, viewer: Viewer, id: string): Promise<NightRow> {
   await lockUser(tx, viewer.id);
-  const night = await findNight(tx, viewer, id, 'update');
+  const night = await lockNight(tx, viewer, id);
   if (night.organizerId !== viewer.id) throw new Problem('not_allowed', 'Only its organizer may change a night.');
   return night;
 }

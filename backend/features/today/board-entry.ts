@@ -4,13 +4,14 @@ import type { Tally } from '@/features/going/tally';
 import { describeNight } from '@/features/nights/describe';
 import { occurrencesAfter, type Occurrence, type Schedule } from '@/features/nights/recurrence';
 import { DAY_MS } from '@/features/nights/wall-clock';
+import { encodeJson } from './encoded-json';
 import type { Rankable } from './ranking';
 import type { ListedNight } from './revisions';
 
 /** An unended occurrence, ready to be ranked and sent. */
 export interface BoardEntry extends Rankable, Pick<Occurrence, 'sequence' | 'end' | 'timeZone'> {
   night: ListedNight;
-  /** The card's JSON, left open for the viewer's own fields. */
+  /** The card's encoded JSON, left open for the viewer's own fields. */
   cardOpening: string;
   pinJson: string;
   tally: Tally | undefined;
@@ -43,8 +44,8 @@ function entryFor(night: ListedNight, occurrence: Occurrence): BoardEntry {
     end,
     timeZone,
     direction: directionOf(facts),
-    cardOpening: JSON.stringify(facts).slice(0, -1),
-    pinJson: JSON.stringify(pin.parse(facts)),
+    cardOpening: encodeJson(facts).slice(0, -1),
+    pinJson: encodeJson(pin.parse(facts)),
     tally: undefined,
     tallyReadAt: -Infinity,
     tallyChangedAt: -Infinity,

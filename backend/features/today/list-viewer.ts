@@ -3,6 +3,7 @@ import type { Db } from '@/database/database';
 import { users } from '@/database/schema';
 import { batchLookups, prepareViewerQuery, type Viewer, type ViewerLookup } from '@/features/auth/viewer';
 import { friendIdsOf } from '@/features/friends/circle';
+import { parameter } from '@/features/prepared';
 import type { Board } from './board';
 import { changesSince, type BoardChanges } from './revisions';
 
@@ -20,7 +21,7 @@ const BATCH_SIZE = 8;
 
 /** The session query of a list: in one round trip it also brings the marks and whatever the board is missing. */
 export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListViewer> {
-  const now = sql`${sql.placeholder('now')}::timestamptz`;
+  const now = parameter('now', 'timestamptz');
   const marksOf = (userId: unknown) =>
     sql`select mark.occurrence_id from attendances mark where mark.user_id = ${userId} and mark.end_at > ${now}`;
 
@@ -28,7 +29,7 @@ export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListV
     ownMarks: sql`to_json(array(${marksOf(users.id)}))`,
     friendMarks: sql`to_json(array(select marks.* from ${friendIdsOf(users.id)} friend, lateral (${marksOf(sql`friend.id`)} offset 0) marks))`,
     justCounted: sql`coalesce(${users.countedAt} > ${now} - interval '5 seconds', false)`,
-    changes: sql`case when row_number() over () = 1 then ${changesSince(sql`${sql.placeholder('since')}::int`, now)} end`,
+    changes: sql`case when row_number() over () = 1 then ${changesSince(parameter('since', 'int'), now)} end`,
   });
 
   return batchLookups(async (hashes) => {

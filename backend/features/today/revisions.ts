@@ -44,12 +44,15 @@ const listedNights = (which: SQL) => sql`(
     'artistIds', array(select billed.artist_id from night_artists billed where billed.night_id = n.id)
   )), '[]') from nights n where ${which})`;
 
-/** What changed after revision `since`, or null if nothing did. */
+/**
+ * What changed after revision `since`, or null if nothing did. Both ranges have two ends, since the planner takes an
+ * open one for a third of the table.
+ */
 export const changesSince = (since: SQLWrapper, now: SQLWrapper) => sql<BoardChanges | null>`(
   select case
     when state.reload_revision > ${since} then json_build_object(
       'revision', state.revision,
-      'nights', ${listedNights(sql`n.status = 'published' and (n.last_end_at is null or n.last_end_at > ${now})`)},
+      'nights', ${listedNights(sql`n.status = 'published' and (n.last_end_at is null or n.last_end_at between ${now} and 'infinity')`)},
       'cities', (select coalesce(json_agg(json_build_object('id', c.id, 'lat', c.lat, 'lng', c.lng)), '[]') from cities c))
     when state.revision > ${since} then json_build_object(
       'revision', state.revision,
