@@ -85,9 +85,11 @@ test('a draft takes pasted coordinates or the present position, and leaving with
 
   await button(page, 'Back').click();
   await button(page, 'Cancel').click();
+  await field(page, 'Add an artist').fill('Typed only');
   await button(page, 'Save draft').click();
   await expect(cards(page)).toHaveText([/Only a draft.*Draft/]);
   await cards(page).click();
+  await expect(button(page, 'Remove Typed only')).toBeVisible();
   await field(page, 'Title').fill('Thrown away');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();

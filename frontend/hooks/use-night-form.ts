@@ -33,6 +33,8 @@ export interface NightFormValues {
   address: string;
   place: VenuePlace | null;
   lineup: { id?: string; name: string }[];
+  /** A name that is typed but not yet added. Saving adds it, so that it is not lost. */
+  nextAct: string;
   /** Null while the night is open to all. */
   universityIds: string[] | null;
 }
@@ -49,11 +51,12 @@ function valuesOf(night?: NightDetail): NightFormValues {
     address: night?.address ?? '',
     place: night?.cityId ? { lat: night.lat!, lng: night.lng!, cityId: night.cityId } : null,
     lineup: night?.lineup.map(({ id, name }) => ({ id, name })) ?? [],
+    nextAct: '',
     universityIds: night?.universityIds?.length ? night.universityIds : null,
   };
 }
 
-function bodyOf({ place, lineup, universityIds, startAt, endAt, venueName, ...plain }: NightFormValues) {
+function bodyOf({ place, lineup, nextAct, universityIds, startAt, endAt, venueName, ...plain }: NightFormValues) {
   return {
     ...plain,
     venueName: venueName.trim() || null,
@@ -62,7 +65,9 @@ function bodyOf({ place, lineup, universityIds, startAt, endAt, venueName, ...pl
     lat: place?.lat ?? null,
     lng: place?.lng ?? null,
     universityIds: universityIds ?? [],
-    lineup: lineup.map(({ id, name }) => (id ? { artistId: id } : { name })),
+    lineup: [...lineup, { name: nextAct }]
+      .filter(({ name }) => name.trim())
+      .map(({ id, name }) => (id ? { artistId: id } : { name })),
   };
 }
 

@@ -3,17 +3,18 @@ import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 250;
 
-/** A search box's text, and the query that follows it once typing pauses. */
-export function useSearch() {
-  const [text, setText] = useState('');
-  const [settled, setSettled] = useState('');
+/** The query for a search box's text, which follows it once typing pauses. */
+export function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text.trim());
   const [settle] = useState(() => debounce(setSettled, PAUSE_MS));
-  useEffect(() => () => settle.cancel(), [settle]);
+  useEffect(() => {
+    settle(text.trim());
+    return () => settle.cancel();
+  }, [text, settle]);
+  return text.trim() && settled;
+}
 
-  function onChangeText(typed: string) {
-    setText(typed);
-    settle(typed.trim());
-    if (!typed) settle.flush();
-  }
-  return { query: settled, clear: () => onChangeText(''), input: { value: text, onChangeText } };
+export function useSearch() {
+  const [value, onChangeText] = useState('');
+  return { query: useSettled(value), input: { value, onChangeText } };
 }

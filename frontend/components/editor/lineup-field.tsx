@@ -8,7 +8,7 @@ import { FieldError, SearchField } from '@/components/ui/fields';
 import { Row } from '@/components/ui/rows';
 import { Words } from '@/components/ui/text';
 import { useNightField } from '@/hooks/use-night-field';
-import { useSearch } from '@/hooks/use-search';
+import { useSettled } from '@/hooks/use-search';
 import { artistsApi } from '@/services/api/artists';
 
 const MOST_SUGGESTIONS = 5;
@@ -16,9 +16,10 @@ const MOST_SUGGESTIONS = 5;
 export function LineupField() {
   const { t } = useTranslation();
   const { value: lineup, onChange, error, disabled } = useNightField('lineup');
-  const search = useSearch();
-  const { currentData } = artistsApi.useArtistsInfiniteQuery(search.query ? { q: search.query } : skipToken);
-  const typed = search.input.value.trim();
+  const nextAct = useNightField('nextAct');
+  const query = useSettled(nextAct.value);
+  const { currentData } = artistsApi.useArtistsInfiniteQuery(query ? { q: query } : skipToken);
+  const typed = nextAct.value.trim();
   const named = (name: string) => (act: { name: string }) => foldText(act.name) === foldText(name);
   const suggestions = (currentData?.pages[0]?.items ?? [])
     .filter(({ name }) => !lineup.some(named(name)))
@@ -26,7 +27,7 @@ export function LineupField() {
 
   function add(act: (typeof lineup)[number]) {
     if (act.name && !lineup.some(named(act.name))) onChange([...lineup, act]);
-    search.clear();
+    nextAct.onChange('');
   }
   return (
     <View>
@@ -45,7 +46,8 @@ export function LineupField() {
           label={t('editor.addArtist')}
           autoCapitalize="words"
           maxLength={80}
-          {...search.input}
+          value={nextAct.value}
+          onChangeText={nextAct.onChange}
           onSubmitEditing={() => add({ name: typed })}
           editable={!disabled}
         />

@@ -11,7 +11,7 @@ import { Pending } from '@/components/ui/states';
 import { Words } from '@/components/ui/text';
 import { useCity } from '@/hooks/use-me';
 import { useNightField } from '@/hooks/use-night-field';
-import { useSearch } from '@/hooks/use-search';
+import { useSettled } from '@/hooks/use-search';
 import { organizingApi } from '@/services/api/organizing';
 import { FIX_PATIENCE_MS, readPosition } from '@/services/device-position';
 import { refusalText } from '@/services/refusals';
@@ -41,10 +41,10 @@ function PlaceSearch() {
   const { t } = useTranslation();
   const place = useNightField('place');
   const address = useNightField('address');
-  const search = useSearch();
-  const pasted = readCoordinates(search.input.value);
-  const searching = search.query !== '' && !pasted && !place.disabled;
-  const found = organizingApi.useAddressesQuery(searching ? search.query : skipToken);
+  const query = useSettled(address.value);
+  const pasted = readCoordinates(address.value);
+  const searching = query !== '' && !readCoordinates(query) && !pasted && !place.disabled;
+  const found = organizingApi.useAddressesQuery(searching ? query : skipToken);
   const [describePoint] = organizingApi.useDescribePointMutation();
   const [locating, setLocating] = useState(false);
 
@@ -72,8 +72,9 @@ function PlaceSearch() {
         label={t('editor.address')}
         hint={t('editor.addressHint')}
         maxLength={undefined}
-        {...search.input}
-        error={place.error}
+        value={address.value}
+        onChangeText={address.onChange}
+        error={address.error ?? place.error}
         editable={!place.disabled}
       />
       {pasted && (

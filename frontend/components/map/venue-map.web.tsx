@@ -14,7 +14,7 @@ const TILE_CREDIT =
   '© <a href="https://www.mapbox.com/about/maps/">Mapbox</a> © <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a>';
 const NAMES_FROM_ZOOM = 8;
 // Without streets, a closer view would show nothing but land.
-const OUTLINE_FIT_ZOOM = 9;
+const OUTLINE_FIT_ZOOM = 8;
 const THUMB_SIZED_ZOOM = `.leaflet-container .leaflet-bar a { width: ${TOUCH}px; height: ${TOUCH}px; line-height: ${TOUCH}px }`;
 const NO_ICON = divIcon({ className: '', iconSize: [0, 0] });
 

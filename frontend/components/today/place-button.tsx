@@ -18,7 +18,7 @@ export function PlaceButton({
   const nearYou = cityName ? t('place.nearYouIn', { city: cityName }) : t('place.nearYou');
   const place = located ? nearYou : (cityName ?? t('place.chooseCity'));
   return (
-    <Tappable label={t('place.change', { place })} onPress={onPress} style={{ flexShrink: 50 }}>
+    <Tappable label={t('place.change', { place })} onPress={onPress} style={layout.shrink}>
       <View style={useStyles().pill}>
         <Icon name={located ? 'navigate' : 'location'} size={16} tone="onChrome" />
         <Words size="label" tone="onChrome" numberOfLines={1} style={layout.shrink}>

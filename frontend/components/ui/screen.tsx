@@ -41,7 +41,13 @@ export function Screen({ title, kind = 'pushed', headerEnd, footer, loadedAt, ch
               onPress={() => navigation?.goBack()}
             />
           )}
-          <Heading level={1} size="title" tone="onChrome" numberOfLines={1} style={styles.title}>
+          <Heading
+            level={1}
+            size="title"
+            tone="onChrome"
+            numberOfLines={1}
+            style={headerEnd ? styles.wholeTitle : layout.fill}
+          >
             {title}
           </Heading>
           {headerEnd}
@@ -90,7 +96,7 @@ const useStyles = themedStyles((palette) => ({
   chrome: { backgroundColor: palette.chrome },
   header: { minHeight: 56, paddingHorizontal: GUTTER },
   besideBack: { paddingLeft: 4 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  wholeTitle: { flexGrow: 1, flexShrink: 0 },
   bannerSlot: { paddingHorizontal: GUTTER, paddingTop: 8 },
   footer: { borderTopWidth: 1, borderTopColor: palette.divider, backgroundColor: palette.surface },
   footerContent: { paddingHorizontal: GUTTER, paddingVertical: 10, gap: 6 },
