@@ -8,22 +8,31 @@ import { deliverBatch } from './outbox';
 import type { PushSender } from './push-sender';
 
 const POLL_EVERY_MS = 2000;
-// Lets waiting requests in between batches.
-const BREATH_MS = 5;
+const LONGEST_REST_MS = 150;
+
+/** Rests twice as long as each batch took. The embedded database answers no request while it works on one. */
+async function workThrough(stopping: AbortSignal, nextBatch: () => Promise<boolean>) {
+  while (!stopping.aborted) {
+    const began = performance.now();
+    if (!(await nextBatch())) return;
+    await pause(Math.min(2 * (performance.now() - began), LONGEST_REST_MS));
+  }
+}
 
 export type AlertDispatcher = ReturnType<typeof startAlertDispatcher>;
 
 /** Works through what the transactions left in the database, so nothing is lost if the server stops first. */
 export function startAlertDispatcher(db: Db, sender: PushSender, log: FastifyBaseLogger) {
-  const delivery = startJob(log, 'push delivery', POLL_EVERY_MS, async (stopping) => {
-    while (!stopping.aborted && (await deliverBatch(db, sender, log))) await pause(BREATH_MS);
-  });
-  const announcing = startJob(log, 'artist alerts', POLL_EVERY_MS, async (stopping) => {
-    while (!stopping.aborted && (await announceBatch(db)) !== undefined) {
-      void delivery.run();
-      await pause(BREATH_MS);
-    }
-  });
+  const delivery = startJob(log, 'push delivery', POLL_EVERY_MS, (stopping) =>
+    workThrough(stopping, () => deliverBatch(db, sender, log)),
+  );
+  const announcing = startJob(log, 'artist alerts', POLL_EVERY_MS, (stopping) =>
+    workThrough(stopping, async () => {
+      const announced = (await announceBatch(db)) !== undefined;
+      if (announced) void delivery.run();
+      return announced;
+    }),
+  );
 
   return {
     deliverSoon: () => void delivery.run(),

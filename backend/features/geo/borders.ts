@@ -30,6 +30,9 @@ function readAreas<Properties>(file: string): Area<Properties>[] {
 
 const regions = readAreas<{ timeZone: TimeZone }>('portugal.geojson');
 const municipalities = readAreas<{ code: string; timeZone: TimeZone }>('municipalities.geojson');
+const corners = municipalities.flatMap((area) =>
+  cornersOf(area).map(([lng, lat]) => ({ area, direction: directionOf({ lat: lat!, lng: lng! }) })),
+);
 
 /** Returns nothing for a point outside Portugal's outline. */
 export function locate(point: Point): Whereabouts | undefined {
@@ -41,8 +44,5 @@ export function locate(point: Point): Whereabouts | undefined {
 
 // Quays and beaches are inside the outline but outside every simplified municipality.
 function nearestMunicipality(point: Point) {
-  const corners = municipalities.flatMap((area) =>
-    cornersOf(area).map(([lng, lat]) => ({ area, direction: directionOf({ lat: lat!, lng: lng! }) })),
-  );
   return nearestTo(directionOf(point), corners)!.area;
 }

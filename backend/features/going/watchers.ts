@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { GoingUpdate } from '@nightlife/contract';
 import { isAnyOf, type Db } from '@/database/database';
 import { nights } from '@/database/schema';
@@ -13,6 +14,9 @@ interface WatchedNight {
   /** The last tally that its watchers were sent, by occurrence. */
   sent: Map<number, string>;
 }
+
+// About 10 ms of writing, so that a crowd of watchers does not hold up requests.
+const SENDS_AT_A_STRETCH = 300;
 
 const versionOf = ({ revision, date }: Tally) => `${revision} ${date}`;
 
@@ -90,6 +94,7 @@ export class Watchers {
       ),
     ]);
 
+    let stretch = 0;
     for (const [at, tally] of changed.entries()) {
       const night = audiences.find(({ id }) => id === tally.nightId);
       const byUniversity = new Map<string | null, string[]>();
@@ -100,8 +105,11 @@ export class Watchers {
         if (group) group.push(socket.id);
         else byUniversity.set(viewer.universityId, [socket.id]);
       }
-      for (const [universityId, ids] of byUniversity)
+      for (const [universityId, ids] of byUniversity) {
         this.io.local.to(ids).emit('going:update', updateFor({ universityId }, tally));
+        stretch += ids.length;
+        if (stretch >= SENDS_AT_A_STRETCH) stretch = await letOthersIn(0);
+      }
       this.byNight.get(tally.nightId!)?.sent.set(tally.id, versionOf(tally));
     }
     return true;
