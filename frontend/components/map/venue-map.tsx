@@ -1,24 +1,34 @@
+import { useEffect, useState } from 'react';
 import { NativeModules, useColorScheme } from 'react-native';
 import { layout, usePalette } from '@/styles/theme';
 import type { VenueMapProps } from './map-props';
 
 export const canDrawMap = (token: string | null) => Boolean(token && NativeModules.RNMBXModule);
 
-let startedWith: string | undefined;
-
 // Importing Mapbox throws where its native module is missing, as in Expo Go.
-function startMapbox(token: string) {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const mapbox = require('@rnmapbox/maps') as typeof import('@rnmapbox/maps');
-  if (startedWith !== token) void mapbox.setAccessToken(token).then(() => mapbox.setTelemetryEnabled(false));
-  startedWith = token;
-  return mapbox;
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const loadMapbox = () => require('@rnmapbox/maps') as typeof import('@rnmapbox/maps');
+
+/** Mapbox takes its token asynchronously, and must have it before a map or its telemetry is touched. */
+function useMapboxReady(token: string | null): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const { setAccessToken, setTelemetryEnabled } = loadMapbox();
+    void setAccessToken(token).then(() => {
+      setTelemetryEnabled(false);
+      setReady(true);
+    });
+  }, [token]);
+  return ready;
 }
 
 export function VenueMap({ token, bounds: [[south, west], [north, east]], venues, onPick, onFailure }: VenueMapProps) {
-  const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = startMapbox(token!);
+  const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = loadMapbox();
+  const ready = useMapboxReady(token);
   const { highlight, onHighlight } = usePalette();
   const styleURL = useColorScheme() === 'dark' ? StyleURL.Dark : StyleURL.Street;
+  if (!ready) return null;
+
   const moves = Boolean(onPick);
   const features = venues.map(({ key, lat, lng }) => ({
     type: 'Feature' as const,
