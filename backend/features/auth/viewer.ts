@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import type { Role } from '@nightlife/contract';
 import DataLoader from 'dataloader';
 import { and, between, eq, gt, sql } from 'drizzle-orm';
@@ -20,6 +21,8 @@ export interface Viewer {
 export type ViewerLookup<Found extends Viewer = Viewer> = (sessionHash: string) => Promise<Found | undefined>;
 
 const TOUCH_AFTER_MS = 60 * 60_000;
+// A batch waits this long at most for the query before it. Fuller batches cost both sides less for each request.
+const GATHER_MS = 2;
 
 const viewerFields = {
   id: users.id,
@@ -59,12 +62,21 @@ export function batchLookups<Found extends Viewer>(
   find: (hashes: readonly string[]) => Promise<Found[]>,
   maxBatchSize: number,
 ): ViewerLookup<Found> {
+  let latest: Promise<unknown> = Promise.resolve();
   const loader = new DataLoader<string, Found | undefined>(
     async (hashes) => {
-      const viewers = new Map((await find(hashes)).map((viewer) => [viewer.sessionHash, viewer]));
+      const finding = find(hashes);
+      latest = finding.catch(() => {});
+      const viewers = new Map((await finding).map((viewer) => [viewer.sessionHash, viewer]));
+      // Lets the next query leave first, so that the database works on it while these requests are answered.
+      await nextTurn();
       return hashes.map((hash) => viewers.get(hash));
     },
-    { cache: false, maxBatchSize, batchScheduleFn: setImmediate },
+    {
+      cache: false,
+      maxBatchSize,
+      batchScheduleFn: (dispatch) => setImmediate(() => Promise.race([latest, pause(GATHER_MS)]).then(dispatch)),
+    },
   );
   return (sessionHash) => loader.load(sessionHash);
 }

@@ -33,12 +33,14 @@ export function createTallyRefresher(db: Db) {
   );
 
   return async (viewer: ListViewer, pages: CardPage[]) => {
-    const keptSince = viewer.justCounted ? Infinity : performance.now() - TALLY_KEPT_MS;
-    const stale: BoardEntry[] = [];
-    for (const { items } of pages) {
-      for (const { item } of items) if (item.tallyReadAt <= Math.max(keptSince, item.tallyChangedAt)) stale.push(item);
-    }
-    if (stale.length > 0) await loader.load(stale);
+    const now = performance.now();
+    const olderThan = (ms: number) => (entry: BoardEntry) =>
+      entry.tallyReadAt <= Math.max(now - ms, entry.tallyChangedAt);
+    const isStale = olderThan(viewer.justCounted ? 0 : TALLY_KEPT_MS);
+    if (!pages.some(({ items }) => items.some(({ item }) => isStale(item)))) return;
+    // Those about to go stale come along, or each would soon need a query of its own.
+    const entries = pages.flatMap(({ items }) => items.map(({ item }) => item));
+    await loader.load(entries.filter(olderThan(viewer.justCounted ? 0 : TALLY_KEPT_MS / 2)));
   };
 }
 
