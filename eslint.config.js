@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 
 export default defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', 'test-results', 'bench/results'] },
   expo,
   {
     // tsc and the bundlers already resolve every import, with each workspace's own aliases.

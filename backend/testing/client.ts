@@ -23,11 +23,6 @@ export class Caller {
     Object.assign(this, { url, token });
   }
 
-  /** The same session, on another server. */
-  at(url) {
-    return Object.assign(new Caller(url, this.token), { ...this, url });
-  }
-
   async send(method, path, body, headers = {}) {
     const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
     const response = await fetch(`${this.url}/api/v1${path}`, {

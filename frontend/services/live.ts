@@ -10,6 +10,7 @@ import { patchCounts } from './counts';
 import { SERVER_URL } from './server-address';
 
 const LONGEST_WAIT_MS = 20_000;
+const REWATCH_MS = 3000;
 
 let watched: string[] = [];
 let sendWatch = () => {};
@@ -33,6 +34,7 @@ export const connectLive =
     let mayHaveMissed = false;
     let refusals = 0;
     let retry: ReturnType<typeof setTimeout> | undefined;
+    let rewatch: typeof retry;
 
     function apply(updates: GoingUpdate[]) {
       const { pendingMarks } = getState();
@@ -58,8 +60,13 @@ export const connectLive =
     }
 
     sendWatch = () => {
-      if (socket.connected)
-        socket.emit('going:watch', { nightIds: watched }, (reply) => 'counts' in reply && apply(reply.counts));
+      clearTimeout(rewatch);
+      if (!socket.connected) return;
+      socket.emit('going:watch', { nightIds: watched }, (reply) => {
+        if ('counts' in reply) apply(reply.counts);
+        // The socket stays open while the server's database is away, so nothing else would ask again.
+        else if (reply.error.code !== 'invalid') rewatch = setTimeout(sendWatch, REWATCH_MS);
+      });
     };
     socket.on('connect', () => {
       refusals = 0;

@@ -9,7 +9,7 @@ export const PAGE_STYLE = `
 :root { color-scheme: light dark; ${variables(PALETTES.light)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--page); color: var(--text); font: 16px/1.4 system-ui, sans-serif; }
+body { margin: 0; background: var(--page); color: var(--text); font: 16px/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif; }
 header { background: var(--chrome); color: var(--onChrome); padding: 18px; text-align: center; font-size: 20px; font-weight: 800; }
 main { max-width: 440px; margin: 0 auto; padding: 20px 16px; }
 nav { display: flex; gap: 8px; margin-bottom: 16px; }

@@ -27,7 +27,7 @@ const GATHER_MS = 2;
 const viewerFields = {
   id: users.id,
   sessionHash: sessions.tokenHash,
-  onboarded: sql<boolean>`${users.birthDate} is not null`,
+  onboarded: sql<boolean>`${users.birthDate} is not null and ${users.displayName} is not null`,
   role: users.role,
   universityId: users.universityId,
   cityId: users.cityId,

@@ -6,7 +6,7 @@ import { siteState } from '@/database/schema';
 import type { Schedule } from '@/features/nights/recurrence';
 import { entriesFor, type BoardEntry } from './board-entry';
 import { byStartThenId } from './ranking';
-import { changesSince, type BoardChanges, type ListedNight } from './revisions';
+import { changesSince, defineBoardChanges, type BoardChanges, type ListedNight } from './revisions';
 import { sectionOf, windowsAt } from './sections';
 
 interface Posting {
@@ -29,6 +29,7 @@ export class Board {
   private arrangedAt = -Infinity;
 
   static async load(db: Db): Promise<Board> {
+    await defineBoardChanges(db);
     const board = new Board();
     const changes = changesSince(sql`-1`, sql`${new Date().toISOString()}`);
     board.apply(only(await db.select({ changes }).from(siteState)).changes);

@@ -46,13 +46,15 @@ export function createTallyRefresher(db: Db) {
 
 /** A page of cards as JSON. The shared part of each went through its schema; only numbers and a flag are added. */
 export function cardPageJson(viewer: ListViewer, { items, nextCursor }: CardPage, showDistance: boolean): string {
-  const cards = items.map(({ item: { cardOpening, tally }, remoteness }) => {
+  let cards = '';
+  for (const { item, remoteness } of items) {
+    const { cardOpening, tally } = item;
     const { goingCount, universityCount } = countsFor(viewer, tally);
     const going = tally !== undefined && viewer.ownMarks.includes(tally.id);
     let friendCount = 0;
     if (tally) for (const marked of viewer.friendMarks) if (marked === tally.id) friendCount++;
     const distanceKm = showDistance ? roundKm(haversineToKm(remoteness)) : null;
-    return `${cardOpening},"distanceKm":${distanceKm},"goingCount":${goingCount},"universityCount":${universityCount},"friendCount":${friendCount},"going":${going}}`;
-  });
-  return `{"items":[${cards.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+    cards += `${cards && ','}${cardOpening},"distanceKm":${distanceKm},"goingCount":${goingCount},"universityCount":${universityCount},"friendCount":${friendCount},"going":${going}}`;
+  }
+  return `{"items":[${cards}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { only, type Db } from '@/database/database';
+import { lockNamed, only, transact, type Db } from '@/database/database';
 import { nights, siteState, type CityRow } from '@/database/schema';
 import type { Described } from '@/features/nights/describe';
 import type { Schedule } from '@/features/nights/recurrence';
@@ -45,17 +45,30 @@ const listedNights = (which: SQL) => sql`(
   )), '[]') from nights n where ${which})`;
 
 /**
- * What changed after revision `since`, or null if nothing did. Both ranges have two ends, since the planner takes an
- * open one for a third of the table.
+ * Defines `board_changes` for this release, at each start. Written into the list's own statement, its subqueries would
+ * be set up for every request. Being stable, it reads the caller's snapshot. Both ranges have two ends, since the
+ * planner takes an open one for a third of the table.
  */
+export function defineBoardChanges(db: Db): Promise<void> {
+  return transact(db, async (tx) => {
+    await lockNamed(tx, 'board_changes');
+    await tx.execute(sql`
+      create or replace function board_changes(since int, moment timestamptz, latest int, everything boolean) returns json
+      language plpgsql stable as $$ begin
+        if everything then return json_build_object(
+          'revision', latest,
+          'nights', ${listedNights(sql`n.status = 'published' and (n.last_end_at is null or n.last_end_at between moment and 'infinity')`)},
+          'cities', (select coalesce(json_agg(json_build_object('id', c.id, 'lat', c.lat, 'lng', c.lng)), '[]') from cities c));
+        end if;
+        return json_build_object(
+          'revision', latest,
+          'nights', ${listedNights(sql`n.revision > since and n.revision <= latest`)},
+          'cities', null);
+      end $$`);
+  });
+}
+
+/** What changed after revision `since`, or null if nothing did. */
 export const changesSince = (since: SQLWrapper, now: SQLWrapper) => sql<BoardChanges | null>`(
-  select case
-    when state.reload_revision > ${since} then json_build_object(
-      'revision', state.revision,
-      'nights', ${listedNights(sql`n.status = 'published' and (n.last_end_at is null or n.last_end_at between ${now} and 'infinity')`)},
-      'cities', (select coalesce(json_agg(json_build_object('id', c.id, 'lat', c.lat, 'lng', c.lng)), '[]') from cities c))
-    when state.revision > ${since} then json_build_object(
-      'revision', state.revision,
-      'nights', ${listedNights(sql`n.revision > ${since} and n.revision <= state.revision`)},
-      'cities', null)
-  end from site_state state)`;
+  select board_changes(${since}, ${now}, state.revision, state.reload_revision > ${since})
+  from site_state state where state.revision > ${since})`;

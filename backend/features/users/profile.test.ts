@@ -36,6 +36,13 @@ describe('onboarding', () => {
     expect(await onboard(fields)).toMatchObject({ status: 400, error: { fields: faults } });
   });
 
+  test('takes the birth date and the name one at a time', async () => {
+    const person = await site.account();
+    expect((await person.patch('/me', { birthDate: '2003-03-03' })).onboarded).toBe(false);
+    expect((await person.send('GET', '/friends')).status).toBe(403);
+    expect((await person.patch('/me', { displayName: 'Test Person' })).onboarded).toBe(true);
+  });
+
   test('tidies the name, opens the rest of the API, and fixes the birth date', async () => {
     const person = await site.account();
     expect((await person.send('GET', '/friends')).error.code).toBe('not_onboarded');

@@ -20,6 +20,9 @@ const nightsAttended = () => sql<number>`(
   where mark.user_id = users.id and mark.end_at <= ${new Date().toISOString()}
     and (night.hidden_at is null or night.hidden_at >= mark.end_at))`;
 
+const isOnboarded = (user: Pick<Me, 'displayName' | 'birthDate'>) =>
+  user.displayName !== null && user.birthDate !== null;
+
 export async function readProfile(db: Db, userId: string): Promise<Me> {
   const [user] = await db
     .select({ ...getTableColumns(users), goingCount: nightsAttended() })
@@ -29,7 +32,7 @@ export async function readProfile(db: Db, userId: string): Promise<Me> {
   const level = levelFor(user.goingCount);
   return {
     ...user,
-    onboarded: user.birthDate !== null,
+    onboarded: isOnboarded(user),
     level,
     nextLevelAt: nightsToReach(level + 1),
     alerts: { artist_nearby: true, friend_request: true, friend_going: true, ...user.alerts },
@@ -46,8 +49,8 @@ export function changeProfile(
     const user = await lockUser(tx, viewer.id);
     const { birthDate, displayName, universityId, cityId } = changes;
 
-    if (user.birthDate && birthDate && birthDate !== user.birthDate) throw invalid({ birthDate: 'read_only' });
-    if (!user.birthDate && birthDate) {
+    if (birthDate && birthDate !== user.birthDate) {
+      if (isOnboarded(user)) throw invalid({ birthDate: 'read_only' });
       const age = ageAt(birthDate, Date.now());
       // A date in the future is a slip of the finger, not a child.
       if (age < 0) throw invalid({ birthDate: 'out_of_range' });
@@ -58,7 +61,6 @@ export function changeProfile(
     }
     const name = displayName ?? user.displayName;
     const born = birthDate ?? user.birthDate;
-    if (born && !name) throw invalid({ displayName: 'required' });
     await requireCatalogRows(tx, universities, 'universityId', universityId ? [universityId] : []);
     await requireCatalogRows(tx, cities, 'cityId', cityId ? [cityId] : []);
 
