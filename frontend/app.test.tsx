@@ -217,7 +217,7 @@ describe('the map', () => {
 test('the editor opens from a link, explains a denied photo library, and keeps the wall clock that was picked', async () => {
   Linking.useLinkingURL.mockReturnValue('nightlife://editor');
   ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ value, onValueChange }) => onValueChange({}, value));
+  DateTimePickerAndroid.open.mockImplementation(({ value, onValueChange }) => onValueChange({}, value));
   await phone.start();
   await press('Choose poster');
   expect(screen.getByText(/Allow Photos for it in Settings/)).toBeOnTheScreen();

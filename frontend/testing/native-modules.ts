@@ -45,3 +45,8 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse() {},
   addNotificationResponseReceivedListener: jest.fn(),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
