@@ -25,6 +25,8 @@ export async function registerWebApp(app: FastifyInstance, { publicUrl }: Settin
   app.get<{ Params: { '*': string } }>('/*', { compress: false, schema: { hide: true } }, (request, reply) => {
     const path = request.params['*'];
     if (path.startsWith('api/')) throw notFound('route');
+    // The file sent depends on it, and @fastify/static does not say so.
+    reply.header('vary', 'accept-encoding');
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     if (path === 'favicon.ico') return reply.sendFile(path, { maxAge: '1d' });
     // Sign-in returns only to the public address, and browsers treat these two names as different sites.
