@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
-import { OperatorError } from '@/server/operator-error';
+import { OperatorError } from '@/foundation/operator-error';
 
 /** Where a data folder keeps PostgreSQL's own files. */
 export const clusterFolderIn = (dataDir: string) => join(dataDir, 'postgres');

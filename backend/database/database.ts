@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { Pool } from 'pg';
-import { sqlState } from './failures';
+import { sqlState } from '@/foundation/failures';
 
 /** The database or a transaction on it. Inside a transaction use only `tx`: the embedded database would deadlock. */
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -27,11 +27,6 @@ export async function transact<Result>(db: Db, work: (tx: Db) => Promise<Result>
     if (sqlState(error) !== DEADLOCK || triesLeft === 1) throw error;
     return transact(db, work, triesLeft - 1);
   }
-}
-
-/** Holds a named lock, across servers, until the transaction ends. */
-export async function lockNamed(tx: Db, name: string) {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 
 /** Like `inArray`, with one parameter however long the list is. */

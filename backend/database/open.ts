@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
-import { loadCatalogs } from '@/features/catalog/load-catalogs';
-import { explainFailure, OperatorError } from '@/server/operator-error';
-import type { Settings } from '@/server/settings';
+import { explainFailure, OperatorError } from '@/foundation/operator-error';
+import type { Settings } from '@/foundation/settings';
 import { clusterFolderIn } from './data-folder';
 import type { Database } from './database';
 import { isFromLaterRelease, schemaVersionOf } from './schema-version';
@@ -21,14 +20,13 @@ async function connect({ databaseUrl, dataDir }: DatabasePlace): Promise<Databas
     : (await import('./embedded')).connectEmbedded(dataDir);
 }
 
-/** Opens, migrates and, the first time, creates the database and fills its catalogs. */
+/** Opens the database, creating it the first time, and migrates it. */
 export function openDatabase(place: DatabasePlace): Promise<Database> {
   return explainFailure(`${settingFor(place)} cannot be used`, async () => {
     const database = await connect(place);
     const version = await schemaVersionOf(database.db);
     if (version && isFromLaterRelease(version)) throw new Error('it was upgraded by a later release of nightlife');
     await database.migrate();
-    await loadCatalogs(database.db);
     return database;
   });
 }

@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_FOLDER } from '@/server/paths';
+import { MIGRATIONS_FOLDER } from '@/foundation/paths';
 import type { Database } from './database';
 
 const ignore = () => {};

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { MIGRATIONS_FOLDER } from '@/server/paths';
+import { MIGRATIONS_FOLDER } from '@/foundation/paths';
 import { only, rowsOf, type Db } from './database';
 
 // A schema's version is the time stamp of its last migration, which is what Drizzle's migrator goes by.

@@ -91,6 +91,9 @@ export const users = pgTable(
   ],
 );
 
+/** Onboarding is done once a person has a name and a birth date. */
+export const isOnboarded = sql<boolean>`(${users.displayName} is not null and ${users.birthDate} is not null)`;
+
 /** The auth subject: credentials, kept apart from the profile. */
 export const accounts = pgTable('accounts', {
   userId: ownedByUser().primaryKey(),

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { expect, test } from 'vitest';
-import { readSettings, SETTING_DESCRIPTIONS } from '@/server/settings';
+import { readSettings, SETTING_DESCRIPTIONS } from '@/foundation/settings';
 import { useFaultKit } from '@/testing/fault-kit';
 import { POSTGRES_URL } from '@/testing/scratch-database';
 import { freePort, runCommand } from '@/testing/server-process';

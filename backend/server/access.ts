@@ -1,9 +1,10 @@
 import type { Access, Endpoint } from '@nightlife/contract';
 import type { FastifyRequest } from 'fastify';
 import { hashSecret } from '@/features/auth/secrets';
-import type { Viewer, ViewerLookup } from '@/features/auth/viewer';
-import { noSession, Problem } from './problem';
-import type { RateLimiter } from './rate-limits';
+import type { ViewerLookup } from '@/features/auth/viewer';
+import type { Viewer } from '@/features/routing';
+import { noSession, Problem } from '@/foundation/problem';
+import type { RateLimiter } from '@/foundation/rate-limits';
 
 export function requireAccess(viewer: Viewer, access: Access) {
   if (access === 'account') return;

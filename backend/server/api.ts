@@ -5,14 +5,15 @@ import { LIMITS } from '@nightlife/contract/vocabulary';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { createViewerLookup, type Viewer } from '@/features/auth/viewer';
-import { bytesOf } from '@/features/today/encoded-json';
+import { createViewerLookup } from '@/features/auth/viewer';
+import type { Viewer } from '@/features/routing';
 import { createListViewerLookup } from '@/features/today/list-viewer';
+import { BOARD_ROUTES } from '@/features/today/routes';
+import { bytesOf, type EncodedJson } from '@/foundation/encoded-json';
+import { invalid } from '@/foundation/problem';
+import type { RateLimiter } from '@/foundation/rate-limits';
 import { gateFor } from './access';
 import type { Context } from './context';
-import { BOARD_ROUTES, Serialized } from './handlers';
-import { invalid } from './problem';
-import type { RateLimiter } from './rate-limits';
 import { allHandlers } from './route-table';
 
 declare module 'fastify' {
@@ -62,7 +63,7 @@ export function registerApi(api: FastifyInstance, context: Context, limit: RateL
           const answer = await handle({ viewer, params, query, body, request, reply });
           if (answer === undefined) return reply.status(204).send();
           reply.type(endpoint.produces ?? 'application/json; charset=utf-8');
-          return answer instanceof Serialized ? bytesOf(answer.json) : answer;
+          return endpoint.response && typeof answer === 'string' ? bytesOf(answer as EncodedJson<unknown>) : answer;
         },
       });
     });

@@ -1,6 +1,6 @@
+import { endpoints } from '@nightlife/contract';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
-import { endpoints } from '@nightlife/contract';
 import { COIMBRA, signInFlow } from '@/testing/client';
 import { useSite } from '@/testing/test-site';
 

@@ -6,16 +6,18 @@ import fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import type { Database } from '@/database/database';
 import { startAlertDispatcher } from '@/features/alerts/dispatcher';
 import { loggingPushSender, type PushSender } from '@/features/alerts/push-sender';
+import { loadCatalogs } from '@/features/catalog/load-catalogs';
 import { startLive } from '@/features/going/live';
 import { Board } from '@/features/today/board';
+import { answerWithProblem } from '@/foundation/errors';
+import { createEventBus } from '@/foundation/event-bus';
+import { startJob } from '@/foundation/jobs';
+import { notFound } from '@/foundation/problem';
+import { createRateLimiter, TooFast } from '@/foundation/rate-limits';
+import type { Settings } from '@/foundation/settings';
 import { registerApi } from './api';
 import { registerApiDocs } from './api-docs';
 import type { Context } from './context';
-import { answerWithProblem } from './errors';
-import { startJob } from './jobs';
-import { notFound } from './problem';
-import { createRateLimiter, TooFast } from './rate-limits';
-import type { Settings } from './settings';
 import { createSockets } from './sockets';
 import { runUpkeep, UPKEEP_EVERY_MS } from './upkeep';
 import { registerWebApp } from './web-app';
@@ -52,13 +54,16 @@ export async function buildServer({
   const { log } = app;
   const limit = createRateLimiter(settings.rateLimitScale);
 
+  await loadCatalogs(db);
   const upkeep = startJob(log, 'upkeep', UPKEEP_EVERY_MS, () => runUpkeep(database));
   await upkeep.run();
   const board = await Board.load(db);
   const io = createSockets(app.server, database, limit, log);
-  const live = startLive({ io, db, board, limit, log, hasPeers: Boolean(database.pool) });
+  const events = createEventBus(io, Boolean(database.pool));
+  events.onCountsChanged((nightIds) => board.expireCounts(nightIds));
+  const live = startLive({ io, db, events, limit, log });
   const alerts = startAlertDispatcher(db, pushSender, log);
-  const context: Context = { db, settings, log, board, live, alerts };
+  const context: Context = { db, settings, events, board, alerts };
 
   // Dropping the transport, unlike a disconnect, makes the apps reconnect by themselves.
   app.addHook('preClose', async () => void io.engine.close());

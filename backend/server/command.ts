@@ -4,13 +4,13 @@ import { backUp } from '@/database/backup/back-up';
 import { checkBackupFile } from '@/database/backup/backup-file';
 import { restore } from '@/database/backup/restore';
 import type { Database } from '@/database/database';
-import { rootCause } from '@/database/failures';
 import { openDatabase, openExistingDatabase, settingFor } from '@/database/open';
 import { fillDemo } from '@/demo/fill-demo';
 import { appointModerator } from '@/features/moderation/appoint';
-import { explainFailure, OperatorError } from './operator-error';
+import { rootCause } from '@/foundation/failures';
+import { explainFailure, OperatorError } from '@/foundation/operator-error';
+import { readSettings, SETTING_DESCRIPTIONS, type Settings } from '@/foundation/settings';
 import { serve } from './serve';
-import { readSettings, SETTING_DESCRIPTIONS, type Settings } from './settings';
 
 async function withDatabase(
   open: (settings: Settings) => Promise<Database>,

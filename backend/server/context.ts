@@ -1,16 +1,9 @@
-import type { FastifyBaseLogger } from 'fastify';
-import type { Db } from '@/database/database';
 import type { AlertDispatcher } from '@/features/alerts/dispatcher';
-import type { Live } from '@/features/going/live';
+import type { Services } from '@/features/routing';
 import type { Board } from '@/features/today/board';
-import type { Settings } from './settings';
 
-/** What the routes of every feature are built from. */
-export interface Context {
-  db: Db;
-  settings: Settings;
-  log: FastifyBaseLogger;
+/** Everything that the routes are built from. Each feature names the part that it needs. */
+export interface Context extends Services {
   board: Board;
-  live: Live;
   alerts: AlertDispatcher;
 }

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
 import { endpoints } from '@nightlife/contract';
+import { expect, test } from 'vitest';
 import { COIMBRA } from '@/testing/client';
 import { eventually, useSite } from '@/testing/test-site';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { RATE_LIMITS } from '@/foundation/rate-limits';
 import { PASSWORD } from '@/testing/client';
 import { useSite } from '@/testing/test-site';
-import { RATE_LIMITS } from './rate-limits';
 
 const site = useSite();
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));

@@ -3,20 +3,20 @@ import { alertRoutes } from '@/features/alerts/routes';
 import { artistRoutes } from '@/features/artists/routes';
 import { authRoutes } from '@/features/auth/routes';
 import { catalogRoutes } from '@/features/catalog/routes';
+import { detailRoutes } from '@/features/detail/routes';
 import { friendRoutes } from '@/features/friends/routes';
 import { geoRoutes } from '@/features/geo/routes';
 import { goingRoutes } from '@/features/going/routes';
 import { moderationRoutes } from '@/features/moderation/routes';
-import { nightRoutes } from '@/features/nights/routes';
 import { organizingRoutes } from '@/features/organizing/routes';
 import { posterRoutes } from '@/features/posters/routes';
-import { todayRoutes } from '@/features/today/routes';
+import type { Handlers } from '@/features/routing';
+import { todayRoutes, type BoardHandlers } from '@/features/today/routes';
 import { userRoutes } from '@/features/users/routes';
 import type { Context } from './context';
-import type { Handlers } from './handlers';
 
 /** A handler for every endpoint of the contract; a missing one is a type error. */
-export function allHandlers(context: Context): Handlers {
+export function allHandlers(context: Context): Omit<Handlers, keyof BoardHandlers> & BoardHandlers {
   return {
     async health() {
       await context.db.execute(sql`select 1`);
@@ -31,7 +31,7 @@ export function allHandlers(context: Context): Handlers {
     ...geoRoutes(context),
     ...goingRoutes(context),
     ...moderationRoutes(context),
-    ...nightRoutes(context),
+    ...detailRoutes(context),
     ...organizingRoutes(context),
     ...posterRoutes(context),
     ...todayRoutes(context),

@@ -1,10 +1,10 @@
 import type { Database } from '@/database/database';
 import { loadGazetteer } from '@/features/geo/gazetteer';
+import { OperatorError } from '@/foundation/operator-error';
+import type { Settings } from '@/foundation/settings';
 import { buildServer } from './build-server';
 import type { Context } from './context';
 import { prepareDrain } from './drain';
-import { OperatorError } from './operator-error';
-import type { Settings } from './settings';
 
 /** Serves until a signal to stop, then finishes the requests in flight. `prepare` runs before the port opens. */
 export async function serve(settings: Settings, database: Database, prepare?: (context: Context) => Promise<void>) {

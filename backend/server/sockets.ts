@@ -1,27 +1,16 @@
 import type { Server as HttpServer } from 'node:http';
-import type { ClientEvents, ServerEvents } from '@nightlife/contract';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import { Server, type Socket } from 'socket.io';
+import { Server } from 'socket.io';
 import type { Database } from '@/database/database';
 import { poolForListening } from '@/database/listening';
 import { hashSecret } from '@/features/auth/secrets';
-import { createViewerLookup, type Viewer } from '@/features/auth/viewer';
+import { createViewerLookup } from '@/features/auth/viewer';
+import { logFailure, problemFor } from '@/foundation/errors';
+import type { MemberSocket, Sockets } from '@/foundation/event-bus';
+import { noSession } from '@/foundation/problem';
+import type { RateLimiter } from '@/foundation/rate-limits';
 import { requireAccess } from './access';
-import { logFailure, problemFor } from './errors';
-import { noSession } from './problem';
-import type { RateLimiter } from './rate-limits';
-
-interface PeerEvents {
-  'counts:changed': (nightIds: string[]) => void;
-}
-type Session = Pick<Viewer, 'id' | 'sessionHash'>;
-
-export type Sockets = Server<ClientEvents, ServerEvents, PeerEvents, Session>;
-export type MemberSocket = Socket<ClientEvents, ServerEvents, PeerEvents, Session>;
-
-export const userRoom = (userId: string) => `user:${userId}`;
-export const sessionRoom = (sessionHash: string) => `session:${sessionHash}`;
 
 /** Socket.IO for onboarded people, joined to the other servers when the database is PostgreSQL. */
 export function createSockets(
@@ -56,6 +45,5 @@ export function createSockets(
       },
     );
   });
-  io.on('connection', (socket) => void socket.join([userRoom(socket.data.id), sessionRoom(socket.data.sessionHash)]));
   return io;
 }

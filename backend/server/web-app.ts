@@ -1,9 +1,9 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { WEB_APP_FOLDER } from './paths';
-import { notFound } from './problem';
-import type { Settings } from './settings';
+import { WEB_APP_FOLDER } from '@/foundation/paths';
+import { notFound } from '@/foundation/problem';
+import type { Settings } from '@/foundation/settings';
 
 /** Serves the web build: its files, which are named by their content, and its page for every link of the app. */
 export async function registerWebApp(app: FastifyInstance, { publicUrl }: Settings) {

@@ -3,8 +3,8 @@ import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { openDatabase } from '@/database/open';
 import { appointModerator } from '@/features/moderation/appoint';
 import { reviseEverything } from '@/features/today/revisions';
+import { readSettings } from '@/foundation/settings';
 import { buildServer } from '@/server/build-server';
-import { readSettings } from '@/server/settings';
 import { Site } from './client';
 import { POSTGRES_URL, scratchDatabase } from './scratch-database';
 

@@ -1,6 +1,6 @@
 import { useController, useFormContext, type PathValue } from 'react-hook-form';
-import { useOffline } from './use-store';
 import type { NightFormValues } from './use-night-form';
+import { useOffline } from './use-store';
 
 /** One field of the night form. Changing it clears its error, and offline it is disabled. */
 export function useNightField<Name extends keyof NightFormValues>(name: Name) {

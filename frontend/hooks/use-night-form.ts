@@ -6,13 +6,13 @@ import {
   type NightDetail,
   type NightType,
 } from '@nightlife/contract';
-import { randomUUID } from '@/utils/random-uuid';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { organizingApi } from '@/services/api/organizing';
 import { asRefusal, refusalText } from '@/services/refusals';
 import { toastShown } from '@/store/notices';
+import { randomUUID } from '@/utils/random-uuid';
 import { useAppDispatch } from './use-store';
 
 export interface VenuePlace {

@@ -1,4 +1,6 @@
+import { APP_NAME } from '@nightlife/contract/vocabulary';
 import { useLinkingURL } from 'expo-linking';
+import { useState } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { Pending } from '@/components/ui/states';
 import { MeContext } from '@/hooks/use-me';
@@ -7,8 +9,6 @@ import { WelcomeScreen } from '@/screens/welcome';
 import { accountApi } from '@/services/api/account';
 import { catalogApi } from '@/services/api/catalog';
 import { isSignInLink } from '@/services/sign-in';
-import { APP_NAME } from '@nightlife/contract/vocabulary';
-import { useState } from 'react';
 import { deferred } from './deferred';
 import { MainNavigator } from './main-navigator';
 

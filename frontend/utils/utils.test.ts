@@ -1,5 +1,5 @@
-import fc from 'fast-check';
 import { SECTIONS } from '@nightlife/contract/vocabulary';
+import fc from 'fast-check';
 import { i18n } from '@/locales/i18n';
 import { readCoordinates } from './coordinates';
 import { cardTimeText, distanceText } from './night-text';

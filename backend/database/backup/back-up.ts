@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { explainFailure } from '@/server/operator-error';
+import { explainFailure } from '@/foundation/operator-error';
 import { rowsOf, type Db } from '../database';
 import { schemaVersionOf } from '../schema-version';
 import { FORMAT, writeBackupFile, type BackupLine } from './backup-file';

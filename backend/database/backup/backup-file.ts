@@ -4,7 +4,7 @@ import { pipeline as connectStreams } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
-import { explainFailure, OperatorError } from '@/server/operator-error';
+import { explainFailure, OperatorError } from '@/foundation/operator-error';
 import { isFromLaterRelease, knownMigrations } from '../schema-version';
 
 // A backup is gzipped lines of JSON: a header, batches of rows, and an ending. Gzip's checksum shows any damage.

@@ -1,7 +1,7 @@
 import { is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
 import { reviseEverything } from '@/features/today/revisions';
-import { explainFailure, OperatorError } from '@/server/operator-error';
+import { explainFailure, OperatorError } from '@/foundation/operator-error';
 import { rowsOf, type Db } from '../database';
 import * as schema from '../schema';
 import { knownMigrations } from '../schema-version';

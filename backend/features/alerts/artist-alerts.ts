@@ -1,10 +1,11 @@
 import { LIMITS } from '@nightlife/contract';
 import { kmBetween } from '@nightlife/contract/distance';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { lockNamed, transact, type Db } from '@/database/database';
+import { transact, type Db } from '@/database/database';
+import { lockNamed } from '@/database/locks';
 import { artistAnnouncements, artistFollows, cities, nights, users, type NightRow } from '@/database/schema';
 import { canSee } from '@/features/nights/visibility';
-import { lisbonDate } from '@/features/nights/wall-clock';
+import { lisbonDate } from '@/foundation/time';
 import { storeAlerts } from './store';
 
 const ALERTS_A_DAY = 3;

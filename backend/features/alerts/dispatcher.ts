@@ -1,8 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '@/database/database';
-import { logFailure } from '@/server/errors';
-import { startJob } from '@/server/jobs';
+import { logFailure } from '@/foundation/errors';
+import { startJob } from '@/foundation/jobs';
 import { announceBatch, FOLLOWERS_A_BATCH } from './artist-alerts';
 import { deliverBatch } from './outbox';
 import type { PushSender } from './push-sender';

@@ -2,14 +2,13 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import { nights, notifications, occurrences } from '@/database/schema';
 import { audienceFields } from '@/features/nights/find-night';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { decodeCursor, pageOf } from '@/server/paging';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { decodeCursor, pageOf } from '@/foundation/paging';
 import { mayReach } from './store';
 
 const serialCursor = z.tuple([z.int()]);
 
-export function alertRoutes({ db }: Context) {
+export function alertRoutes({ db }: Services) {
   return {
     async listAlerts({ viewer, query: { cursor, limit } }) {
       const after = decodeCursor(cursor, serialCursor);

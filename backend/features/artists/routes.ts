@@ -4,10 +4,9 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '@/database/database';
 import { artistFollows, artists } from '@/database/schema';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { decodeCursor, pageOf } from '@/server/paging';
-import { found } from '@/server/problem';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { decodeCursor, pageOf } from '@/foundation/paging';
+import { found } from '@/foundation/problem';
 import { artistFields, isFollowedBy } from './artist-fields';
 
 const nameCursor = z.tuple([searchText]);
@@ -17,7 +16,7 @@ async function findArtist(db: Db, viewerId: string, id: string) {
   return found(artist, 'artist');
 }
 
-export function artistRoutes({ db }: Context) {
+export function artistRoutes({ db }: Services) {
   return {
     async listArtists({ viewer, query: { q = '', following, cursor, limit } }) {
       const after = decodeCursor(cursor, nameCursor);

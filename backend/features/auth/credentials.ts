@@ -1,8 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import { and, eq } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
-import { isDuplicate } from '@/database/failures';
 import { accounts, users } from '@/database/schema';
+import { isDuplicate } from '@/foundation/failures';
 import { hashRecoveryCode, newRecoveryCode, readableCode } from './secrets';
 import { endAllSessions } from './sessions';
 

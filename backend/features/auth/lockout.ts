@@ -1,5 +1,6 @@
 import { and, eq, gt } from 'drizzle-orm';
-import { lockNamed, transact, type Db } from '@/database/database';
+import { transact, type Db } from '@/database/database';
+import { lockNamed } from '@/database/locks';
 import { signInAttempts } from '@/database/schema';
 import { hashSecret } from './secrets';
 

@@ -1,5 +1,5 @@
 import { APP_REDIRECT_URI } from '@nightlife/contract';
-import type { Settings } from '@/server/settings';
+import type { Settings } from '@/foundation/settings';
 
 // Not `origin`, which is "null" for every scheme that browsers do not know.
 export const siteOf = (url: URL) => `${url.protocol}//${url.host}`;

@@ -8,9 +8,8 @@ import {
 import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { sessions } from '@/database/schema';
-import type { Context } from '@/server/context';
-import type { Call, SomeHandlers } from '@/server/handlers';
-import { invalid, Problem } from '@/server/problem';
+import type { Call, Services, SomeHandlers } from '@/features/routing';
+import { invalid, Problem } from '@/foundation/problem';
 import { checkPassword, createAccount, recoverAccount, type Admission } from './credentials';
 import { formPage, pageHeaders, recoveryCodePage, type FormMistake } from './hosted-page';
 import { withLockout } from './lockout';
@@ -27,7 +26,7 @@ const MISTAKE_STATUS: Record<FormMistake, number> = {
   paused: 429,
 };
 
-export function authRoutes({ db, settings, live }: Context) {
+export function authRoutes({ db, settings, events }: Services) {
   function beginPage(flow: SignInRequest, reply: FastifyReply): URL {
     const target = allowedRedirect(flow.redirect_uri, settings);
     if (!target) {
@@ -53,7 +52,7 @@ export function authRoutes({ db, settings, live }: Context) {
     const recovered = await withLockout(db, username, request.ip, () =>
       recoverAccount(db, username, body.recoveryCode, password),
     );
-    if (typeof recovered !== 'string') live.disconnectUser(recovered.userId);
+    if (typeof recovered !== 'string') events.disconnectUser(recovered.userId);
     return recovered;
   }
 
@@ -89,7 +88,7 @@ export function authRoutes({ db, settings, live }: Context) {
     },
     async closeSession({ viewer }) {
       await db.delete(sessions).where(eq(sessions.tokenHash, viewer.sessionHash));
-      live.disconnectSession(viewer.sessionHash);
+      events.disconnectSession(viewer.sessionHash);
     },
   } satisfies SomeHandlers;
 }

@@ -1,22 +1,12 @@
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
-import type { Role } from '@nightlife/contract';
 import DataLoader from 'dataloader';
 import { and, between, eq, gt, sql } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import type { Db } from '@/database/database';
-import { sessions, users } from '@/database/schema';
-import { parameter } from '@/features/prepared';
+import { parameter } from '@/database/prepared';
+import { isOnboarded, sessions, users } from '@/database/schema';
+import type { Viewer } from '@/features/routing';
 import { SESSION_MS } from './sessions';
-
-/** The person behind a request, as they are in the database at that moment. */
-export interface Viewer {
-  id: string;
-  sessionHash: string;
-  onboarded: boolean;
-  role: Role;
-  universityId: string | null;
-  cityId: string | null;
-}
 
 export type ViewerLookup<Found extends Viewer = Viewer> = (sessionHash: string) => Promise<Found | undefined>;
 
@@ -27,7 +17,7 @@ const GATHER_MS = 2;
 const viewerFields = {
   id: users.id,
   sessionHash: sessions.tokenHash,
-  onboarded: sql<boolean>`${users.birthDate} is not null and ${users.displayName} is not null`,
+  onboarded: isOnboarded,
   role: users.role,
   universityId: users.universityId,
   cityId: users.cityId,

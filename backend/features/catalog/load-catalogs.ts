@@ -1,6 +1,6 @@
 import { transact, type Db } from '@/database/database';
 import { cities, siteState, universities } from '@/database/schema';
-import { readCsv } from './read-csv';
+import { readCsv } from '@/foundation/read-csv';
 import { cityRow, withSearchName } from './rows';
 
 /** Fills the catalogs of a new database. Afterwards they are the moderators', and a restart changes nothing. */

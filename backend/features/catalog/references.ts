@@ -1,6 +1,6 @@
 import { isAnyOf, type Db } from '@/database/database';
 import type { cities, universities } from '@/database/schema';
-import { invalid } from '@/server/problem';
+import { invalid } from '@/foundation/problem';
 
 /** Checks that these distinct rows exist, and keeps them from being deleted until the transaction ends. */
 export async function requireCatalogRows(

@@ -1,18 +1,17 @@
 import { arrayContains, eq } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
-import { isBrokenReference, isDuplicate } from '@/database/failures';
 import { artists, cities, nights, universities } from '@/database/schema';
+import type { Services, SomeHandlers } from '@/features/routing';
 import { reviseEverything } from '@/features/today/revisions';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { whole } from '@/server/paging';
-import { found, Problem } from '@/server/problem';
+import { isBrokenReference, isDuplicate } from '@/foundation/failures';
+import { whole } from '@/foundation/paging';
+import { found, Problem } from '@/foundation/problem';
 import { requireCatalogRows } from './references';
 import { cityRow, withSearchName } from './rows';
 
 const inUse = () => new Problem('in_use', 'This is in use by people or nights.');
 
-export function catalogRoutes({ db }: Context) {
+export function catalogRoutes({ db }: Services) {
   /** Runs a change, with the database's refusals put into the API's words. */
   async function edit<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
     try {

@@ -1,11 +1,11 @@
 import type { FriendCircle } from '@nightlife/contract';
-import { and, eq, ne, or } from 'drizzle-orm';
-import { lockNamed, only, transact, type Db } from '@/database/database';
-import { friendships, users } from '@/database/schema';
+import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { only, transact, type Db } from '@/database/database';
+import { lockNamed } from '@/database/locks';
+import { friendships, isOnboarded, users } from '@/database/schema';
 import { storeAlerts } from '@/features/alerts/store';
-import { isMember } from '@/features/users/lock-user';
-import { found, invalid, noSession, Problem } from '@/server/problem';
-import { byName, friendsOf, personFields } from './circle';
+import { byName, friendsOf, personFields } from '@/features/people/circle';
+import { found, invalid, noSession, Problem } from '@/foundation/problem';
 
 const { requesterId, addresseeId, status, withdrawn } = friendships;
 
@@ -31,7 +31,7 @@ export async function requestFriendship(db: Db, senderId: string, targetId: stri
     const pair = await tx
       .select()
       .from(users)
-      .where(and(or(eq(users.id, senderId), eq(users.id, targetId)), isMember))
+      .where(and(or(eq(users.id, senderId), eq(users.id, targetId)), isOnboarded, isNull(users.deletionRequestedAt)))
       .orderBy(users.id)
       .for('share');
     if (!pair.some(({ id }) => id === senderId)) throw noSession();

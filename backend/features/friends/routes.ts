@@ -1,21 +1,21 @@
 import { friendRequest } from '@nightlife/contract';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { whole } from '@/server/paging';
-import { findPerson } from './circle';
-import { searchPeople } from './people-search';
+import type { AlertDispatcher } from '@/features/alerts/dispatcher';
+import { findPerson } from '@/features/people/circle';
+import { searchPeople } from '@/features/people/people-search';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { whole } from '@/foundation/paging';
 import { answerRequest, endFriendship, readCircle, requestFriendship } from './requests';
 
-export function friendRoutes({ db, live, alerts }: Context) {
+export function friendRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   return {
     searchPeople: async ({ viewer, query }) => whole(await searchPeople(db, viewer.id, query.q)),
     readFriends: ({ viewer }) => readCircle(db, viewer.id),
 
     async requestFriend({ viewer, body }) {
       const { news, ...outcome } = await requestFriendship(db, viewer.id, body.userId);
-      if (news === 'friendship') live.tell([viewer.id, body.userId], 'friend:change');
+      if (news === 'friendship') events.tell([viewer.id, body.userId], 'friend:change');
       if (news === 'request') {
-        live.tell(
+        events.tell(
           [body.userId],
           'friend:request',
           friendRequest.parse({ ...outcome, user: await findPerson(db, viewer.id) }),
@@ -27,12 +27,12 @@ export function friendRoutes({ db, live, alerts }: Context) {
 
     async answerFriend({ viewer, params, body: { status } }) {
       const requesterId = await answerRequest(db, viewer.id, params.id, status);
-      if (status === 'accepted') live.tell([viewer.id, requesterId], 'friend:change');
+      if (status === 'accepted') events.tell([viewer.id, requesterId], 'friend:change');
       return { requestId: params.id, status };
     },
 
     async removeFriend({ viewer, params }) {
-      if (await endFriendship(db, viewer.id, params.userId)) live.tell([viewer.id, params.userId], 'friend:change');
+      if (await endFriendship(db, viewer.id, params.userId)) events.tell([viewer.id, params.userId], 'friend:change');
     },
   } satisfies SomeHandlers;
 }

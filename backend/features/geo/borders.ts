@@ -3,7 +3,7 @@ import type { TimeZone } from '@nightlife/contract';
 import { directionOf, nearestTo, type Point } from '@nightlife/contract/distance';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
-import { dataFile } from '@/server/paths';
+import { dataFile } from '@/foundation/paths';
 
 type Area<Properties> = Feature<Polygon | MultiPolygon, Properties>;
 

@@ -1,7 +1,7 @@
 // Run by the build. Parsing the CSV files at every start would take seconds and several times the memory.
 import { writeFileSync } from 'node:fs';
 import { serialize } from 'node:v8';
-import { COMPILED_GAZETTEER } from '@/server/paths';
+import { COMPILED_GAZETTEER } from '@/foundation/paths';
 import { PARTICLES, wordsIn } from './address-words';
 import type { Gazetteer } from './gazetteer';
 import { readGazetteerRows, type GazetteerRow } from './gazetteer-rows';

@@ -1,4 +1,4 @@
-import { readCsv } from '@/features/catalog/read-csv';
+import { readCsv } from '@/foundation/read-csv';
 
 export interface GazetteerRow {
   name: string;

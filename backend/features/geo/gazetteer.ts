@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { deserialize } from 'node:v8';
-import { COMPILED_GAZETTEER } from '@/server/paths';
+import { COMPILED_GAZETTEER } from '@/foundation/paths';
 
 /** The gazetteer as columns of numbers, which take a fraction of the memory of an object for each row. */
 export interface Gazetteer {

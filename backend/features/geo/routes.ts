@@ -1,12 +1,11 @@
 import { cities } from '@/database/schema';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { whole } from '@/server/paging';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { whole } from '@/foundation/paging';
 import { searchAddresses } from './address-search';
 import { locate } from './borders';
 import { cityFor, venueCity } from './venue-city';
 
-export function geoRoutes({ db }: Context) {
+export function geoRoutes({ db }: Services) {
   return {
     async searchAddresses({ viewer, query }) {
       const catalog = await db.select().from(cities);

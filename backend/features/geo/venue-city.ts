@@ -1,6 +1,6 @@
 import { directionOf, nearestTo, type Point } from '@nightlife/contract/distance';
 import type { CityRow } from '@/database/schema';
-import { invalid } from '@/server/problem';
+import { invalid } from '@/foundation/problem';
 import { locate, type Whereabouts } from './borders';
 
 /** The catalog city whose municipality holds the point, else the nearest in the same time zone. */

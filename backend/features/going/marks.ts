@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
+import { lockUser } from '@/database/locks';
 import { attendances, nights, occurrences } from '@/database/schema';
 import { storeAlerts } from '@/features/alerts/store';
-import { friendsOf } from '@/features/friends/circle';
 import { findOccurrence, isOpen, type Occurrence } from '@/features/nights/recurrence';
 import { canSee } from '@/features/nights/visibility';
-import { lockUser } from '@/features/users/lock-user';
-import { notFound, Problem } from '@/server/problem';
+import { friendsOf } from '@/features/people/circle';
+import { notFound, Problem } from '@/foundation/problem';
 import { countPerson, countsFor, findTally, type Tally } from './tally';
 
 export interface MarkRequest {

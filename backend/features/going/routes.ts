@@ -1,15 +1,15 @@
-import type { Context } from '@/server/context';
-import type { Call, SomeHandlers } from '@/server/handlers';
+import type { AlertDispatcher } from '@/features/alerts/dispatcher';
+import type { Call, Services, SomeHandlers } from '@/features/routing';
 import { setMark } from './marks';
 
-export function goingRoutes({ db, live, alerts }: Context) {
+export function goingRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   const mark =
     (going: boolean) =>
     async ({ viewer, params, query }: Call<'markGoing' | 'unmarkGoing'>) => {
       const { state, change } = await setMark(db, { userId: viewer.id, nightId: params.id, going, ...query });
       if (change) {
-        live.countsChanged([params.id]);
-        live.tell(change.friendIds, 'going:friends', change.occurrence);
+        events.countsChanged([params.id]);
+        events.tell(change.friendIds, 'going:friends', change.occurrence);
         if (going && change.friendIds.length > 0) alerts.deliverSoon();
       }
       return state;

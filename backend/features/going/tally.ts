@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { isAnyOf, type Db } from '@/database/database';
+import { parameter } from '@/database/prepared';
 import { occurrences, users, type OccurrenceRow } from '@/database/schema';
-import { parameter } from '@/features/prepared';
 
 /** The stored counts of an occurrence. One that nobody ever marked has none. */
 export type Tally = OccurrenceRow;

@@ -2,11 +2,12 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { GoingUpdate } from '@nightlife/contract';
 import { isAnyOf, type Db } from '@/database/database';
 import { nights } from '@/database/schema';
-import { createViewerLookup, type Viewer, type ViewerLookup } from '@/features/auth/viewer';
+import { createViewerLookup, type ViewerLookup } from '@/features/auth/viewer';
 import { audienceFields } from '@/features/nights/find-night';
 import { canSee } from '@/features/nights/visibility';
-import { noSession } from '@/server/problem';
-import type { MemberSocket, Sockets } from '@/server/sockets';
+import type { Viewer } from '@/features/routing';
+import type { MemberSocket, Sockets } from '@/foundation/event-bus';
+import { noSession } from '@/foundation/problem';
 import { countsFor, prepareUnendedTallies, type Tally } from './tally';
 
 interface WatchedNight {

@@ -2,15 +2,14 @@ import { id } from '@nightlife/contract';
 import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { transact, type Db } from '@/database/database';
+import { lockUser } from '@/database/locks';
 import { nights, reports, type NightRow } from '@/database/schema';
 import { lockNight } from '@/features/nights/find-night';
 import { canSee } from '@/features/nights/visibility';
+import type { Call, Services, SomeHandlers } from '@/features/routing';
 import { reviseNights } from '@/features/today/revisions';
-import { lockUser } from '@/features/users/lock-user';
-import type { Context } from '@/server/context';
-import type { Call, SomeHandlers } from '@/server/handlers';
-import { cursorInstant, decodeCursor, pageOf } from '@/server/paging';
-import { notFound, Problem } from '@/server/problem';
+import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
+import { notFound, Problem } from '@/foundation/problem';
 
 const REPORTS_THAT_HIDE = 3;
 const queueCursor = z.tuple([z.boolean(), cursorInstant, id]);
@@ -25,7 +24,7 @@ async function setStatus(tx: Db, night: NightRow, status: 'published' | 'hidden'
   await reviseNights(tx, eq(nights.id, night.id));
 }
 
-export function moderationRoutes({ db }: Context) {
+export function moderationRoutes({ db }: Services) {
   const decide =
     (status: 'published' | 'hidden') =>
     ({ viewer, params }: Call<'hideNight' | 'restoreNight'>) =>

@@ -1,9 +1,9 @@
 import { eq, getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/database/database';
+import { parameter } from '@/database/prepared';
 import { nights } from '@/database/schema';
-import type { Viewer } from '@/features/auth/viewer';
-import { parameter } from '@/features/prepared';
-import { notFound } from '@/server/problem';
+import type { Viewer } from '@/features/routing';
+import { notFound } from '@/foundation/problem';
 import { canOpen } from './visibility';
 
 /** The columns that decide who sees a night. */

@@ -1,6 +1,6 @@
 import type { TimeZone } from '@nightlife/contract';
 import { Temporal } from 'temporal-polyfill';
-import { DAY_MS, HOUR_MS, localTime, readMoment, WEEK_MS } from './wall-clock';
+import { DAY_MS, HOUR_MS, localTime, readMoment, WEEK_MS } from '@/foundation/time';
 
 /** Occurrences a week apart, from number `from` until the next run begins. Each edit of the times starts a run. */
 export interface Run {

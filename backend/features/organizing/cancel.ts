@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { nightArtists, nights, type NightRow } from '@/database/schema';
-import { cancelOccurrences, unendedOccurrences } from './attendees';
+import { cancelOccurrences, unendedOccurrences } from '@/features/going/attendees';
 
 /** Deletes a locked night and tells its attendees. Ended occurrences keep their marks, which count towards levels. */
 export async function cancelNight(tx: Db, { id }: NightRow) {

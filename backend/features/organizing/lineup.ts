@@ -3,7 +3,7 @@ import { foldText } from '@nightlife/contract/search-text';
 import { eq, or } from 'drizzle-orm';
 import { isAnyOf, type Db } from '@/database/database';
 import { artists, nightArtists } from '@/database/schema';
-import { invalid } from '@/server/problem';
+import { invalid } from '@/foundation/problem';
 
 export async function lineupOf(tx: Db, nightId: string): Promise<string[]> {
   const billed = await tx.select().from(nightArtists).where(eq(nightArtists.nightId, nightId));

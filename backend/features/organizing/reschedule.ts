@@ -10,8 +10,8 @@ import {
   type Run,
   type Schedule,
 } from '@/features/nights/recurrence';
-import { HOUR_MS, readMoment } from '@/features/nights/wall-clock';
-import { invalid, Problem } from '@/server/problem';
+import { invalid, Problem } from '@/foundation/problem';
+import { HOUR_MS, readMoment } from '@/foundation/time';
 
 export interface TimeChanges {
   startAt?: string | null;

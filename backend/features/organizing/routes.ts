@@ -2,21 +2,20 @@ import { id } from '@nightlife/contract';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { nights, occurrences, type NightRow } from '@/database/schema';
-import type { Viewer } from '@/features/auth/viewer';
+import type { AlertDispatcher } from '@/features/alerts/dispatcher';
+import { createDetailReader, shownOccurrence } from '@/features/detail/detail';
 import { describeNight } from '@/features/nights/describe';
-import { createDetailReader, shownOccurrence } from '@/features/nights/detail';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { cursorInstant, decodeCursor, pageOf } from '@/server/paging';
+import type { Viewer, Services, SomeHandlers } from '@/features/routing';
+import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
 import { createNight, deleteNight, updateNight } from './save-night';
 
 const newestCursor = z.tuple([cursorInstant, id]);
 
-export function organizingRoutes({ db, live, alerts }: Context) {
+export function organizingRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   const readDetail = createDetailReader(db);
 
   async function afterSaving(viewer: Viewer, night: NightRow) {
-    live.countsChanged([night.id]);
+    events.countsChanged([night.id]);
     await alerts.announceSoon();
     return readDetail(viewer, night);
   }

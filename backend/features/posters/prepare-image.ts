@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { invalid } from '@/server/problem';
+import { invalid } from '@/foundation/problem';
 
 const MOST_PIXELS = 120_000_000;
 const LONG_EDGE = 1600;

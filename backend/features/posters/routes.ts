@@ -1,9 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { posters } from '@/database/schema';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { found, invalid } from '@/server/problem';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { found, invalid } from '@/foundation/problem';
 import { storePoster } from './store';
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
@@ -19,7 +18,7 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   return upload;
 }
 
-export function posterRoutes({ db }: Context) {
+export function posterRoutes({ db }: Services) {
   return {
     uploadPoster: async ({ viewer, request }) => ({
       posterUrl: await storePoster(db, viewer.id, await readUpload(request)),

@@ -1,8 +1,8 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { only, type Db } from '@/database/database';
 import { posters } from '@/database/schema';
-import { DAY_MS } from '@/features/nights/wall-clock';
-import { invalid } from '@/server/problem';
+import { invalid } from '@/foundation/problem';
+import { DAY_MS } from '@/foundation/time';
 import { prepareImage } from './prepare-image';
 import { posterIdIn, posterUrl } from './urls';
 

@@ -1,19 +1,18 @@
-import { cardFacts, pin } from '@nightlife/contract';
+import { cardFacts, pin, type CardFacts, type Pin } from '@nightlife/contract';
 import { directionOf } from '@nightlife/contract/distance';
 import type { Tally } from '@/features/going/tally';
 import { describeNight } from '@/features/nights/describe';
 import { occurrencesAfter, type Occurrence, type Schedule } from '@/features/nights/recurrence';
-import { DAY_MS } from '@/features/nights/wall-clock';
-import { encodeJson } from './encoded-json';
+import { encodeJson, type EncodedJson } from '@/foundation/encoded-json';
+import { DAY_MS } from '@/foundation/time';
 import type { Rankable } from './ranking';
 import type { ListedNight } from './revisions';
 
 /** An unended occurrence, ready to be ranked and sent. */
 export interface BoardEntry extends Rankable, Pick<Occurrence, 'sequence' | 'end' | 'timeZone'> {
   night: ListedNight;
-  /** The card's encoded JSON, left open for the viewer's own fields. */
-  cardOpening: string;
-  pinJson: string;
+  factsJson: EncodedJson<CardFacts>;
+  pinJson: EncodedJson<Pin>;
   tally: Tally | undefined;
   /** On the monotonic clock: when the tally's query began, and when this server last heard that it changed. */
   tallyReadAt: number;
@@ -44,7 +43,7 @@ function entryFor(night: ListedNight, occurrence: Occurrence): BoardEntry {
     end,
     timeZone,
     direction: directionOf(facts),
-    cardOpening: encodeJson(facts).slice(0, -1),
+    factsJson: encodeJson(facts),
     pinJson: encodeJson(pin.parse(facts)),
     tally: undefined,
     tallyReadAt: -Infinity,

@@ -80,7 +80,8 @@ export class Board {
     return (this.arrangement = { ...lists, validUntil });
   }
 
-  entriesOf(nightId: string): readonly BoardEntry[] {
-    return this.postings.get(nightId)?.entries ?? [];
+  expireCounts(nightIds: string[]) {
+    for (const nightId of nightIds)
+      for (const entry of this.postings.get(nightId)?.entries ?? []) entry.tallyChangedAt = performance.now();
   }
 }

@@ -1,9 +1,10 @@
+import type { Card, CardFacts, Page } from '@nightlife/contract';
 import { haversineToKm } from '@nightlife/contract/distance';
 import DataLoader from 'dataloader';
 import type { Db } from '@/database/database';
 import { countsFor, prepareUnendedTallies } from '@/features/going/tally';
 import { roundKm } from '@/features/nights/describe';
-import type { Page } from '@nightlife/contract';
+import { encodeAscii, encodeList, encodeObject, joinObjects, type EncodedJson } from '@/foundation/encoded-json';
 import type { BoardEntry } from './board-entry';
 import type { ListViewer } from './list-viewer';
 import type { Ranked } from './ranking';
@@ -44,17 +45,26 @@ export function createTallyRefresher(db: Db) {
   };
 }
 
-/** A page of cards as JSON. The shared part of each went through its schema; only numbers and a flag are added. */
-export function cardPageJson(viewer: ListViewer, { items, nextCursor }: CardPage, showDistance: boolean): string {
-  let cards = '';
-  for (const { item, remoteness } of items) {
-    const { cardOpening, tally } = item;
-    const { goingCount, universityCount } = countsFor(viewer, tally);
-    const going = tally !== undefined && viewer.ownMarks.includes(tally.id);
-    let friendCount = 0;
-    if (tally) for (const marked of viewer.friendMarks) if (marked === tally.id) friendCount++;
-    const distanceKm = showDistance ? roundKm(haversineToKm(remoteness)) : null;
-    cards += `${cards && ','}${cardOpening},"distanceKm":${distanceKm},"goingCount":${goingCount},"universityCount":${universityCount},"friendCount":${friendCount},"going":${going}}`;
-  }
-  return `{"items":[${cards}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+function cardJson(
+  viewer: ListViewer,
+  { item: { factsJson, tally }, remoteness }: Ranked<BoardEntry>,
+  showDistance: boolean,
+): EncodedJson<Card> {
+  let friendCount = 0;
+  if (tally) for (const marked of viewer.friendMarks) if (marked === tally.id) friendCount++;
+  return joinObjects(
+    factsJson,
+    encodeAscii<Omit<Card, keyof CardFacts>>({
+      distanceKm: showDistance ? roundKm(haversineToKm(remoteness)) : null,
+      ...countsFor(viewer, tally),
+      friendCount,
+      going: tally !== undefined && viewer.ownMarks.includes(tally.id),
+    }),
+  );
 }
+
+export const cardPageJson = (viewer: ListViewer, { items, nextCursor }: CardPage, showDistance: boolean) =>
+  encodeObject<Page<Card>>({
+    items: encodeList(items.map((ranked) => cardJson(viewer, ranked, showDistance))),
+    nextCursor: encodeAscii(nextCursor),
+  });

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '@/database/database';
+import { parameter } from '@/database/prepared';
 import { users } from '@/database/schema';
-import { batchLookups, prepareViewerQuery, type Viewer, type ViewerLookup } from '@/features/auth/viewer';
-import { friendIdsOf } from '@/features/friends/circle';
-import { parameter } from '@/features/prepared';
+import { batchLookups, prepareViewerQuery, type ViewerLookup } from '@/features/auth/viewer';
+import { friendIdsOf } from '@/features/people/circle';
+import type { Viewer } from '@/features/routing';
 import type { Board } from './board';
 import { changesSince, type BoardChanges } from './revisions';
 

@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { lockNamed, only, transact, type Db } from '@/database/database';
+import { only, transact, type Db } from '@/database/database';
+import { lockNamed } from '@/database/locks';
 import { nights, siteState, type CityRow } from '@/database/schema';
 import type { Described } from '@/features/nights/describe';
 import type { Schedule } from '@/features/nights/recurrence';

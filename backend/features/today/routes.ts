@@ -1,18 +1,24 @@
-import { id, SECTIONS, type PlaceQuery, type TodayQuery } from '@nightlife/contract';
+import { id, SECTIONS, type Page, type Pin, type PlaceQuery, type Today, type TodayQuery } from '@nightlife/contract';
 import { directionOf, nearestTo, type Direction } from '@nightlife/contract/distance';
 import { eq } from 'drizzle-orm';
+import { mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { artists } from '@/database/schema';
 import { canSee } from '@/features/nights/visibility';
-import type { Context } from '@/server/context';
-import { Serialized, type SomeHandlers } from '@/server/handlers';
-import { decodeCursor, pageOf } from '@/server/paging';
-import { invalid, notFound, Problem } from '@/server/problem';
+import type { Handlers, Services } from '@/features/routing';
+import { encodeAscii, encodeList, encodeObject } from '@/foundation/encoded-json';
+import { decodeCursor, pageOf } from '@/foundation/paging';
+import { invalid, notFound, Problem } from '@/foundation/problem';
+import type { Board } from './board';
 import type { BoardEntry } from './board-entry';
 import { cardPageJson, createTallyRefresher } from './cards';
 import type { ListViewer } from './list-viewer';
 import { rank, rankKeyOf } from './ranking';
 import type { ListedNight } from './revisions';
+
+/** Routes served from the board. Their session query also brings what a list needs. */
+export const BOARD_ROUTES = ['readToday', 'listSection', 'listPins', 'listArtistNights'] as const;
+export type BoardHandlers = Handlers<(typeof BOARD_ROUTES)[number], ListViewer>;
 
 const rankCursor = z.tuple([z.number().min(0), z.number(), id]);
 
@@ -43,7 +49,7 @@ function rankedPage(
   return pageOf(rank(entries, wanted, origin, limit + 1, decodeCursor(cursor, rankCursor)), limit, rankKeyOf);
 }
 
-export function todayRoutes({ db, board }: Context) {
+export function todayRoutes({ db, board }: Services & { board: Board }): BoardHandlers {
   const refreshTallies = createTallyRefresher(db);
 
   function placeOf(viewer: ListViewer, { lat, lng, cityId = viewer.cityId ?? undefined }: PlaceQuery): Place {
@@ -64,7 +70,7 @@ export function todayRoutes({ db, board }: Context) {
         query,
       );
       await refreshTallies(viewer, [page]);
-      return new Serialized(cardPageJson(viewer, page, !place.city));
+      return cardPageJson(viewer, page, !place.city);
     },
 
     async readToday({ viewer, query }) {
@@ -73,16 +79,21 @@ export function todayRoutes({ db, board }: Context) {
       const place = placeOf(viewer, query);
       const wanted = todayFilter(viewer, query, place);
       const lists = board.arrange(Date.now());
-      const pages = SECTIONS.map((section) => rankedPage(lists[section], wanted, place.position, query));
-      await refreshTallies(viewer, pages);
-      const sections = pages.map((page, at) => `"${SECTIONS[at]}":${cardPageJson(viewer, page, !place.city)}`);
+      const pages = mapValues(pick(lists, SECTIONS), (list) => rankedPage(list, wanted, place.position, query));
+      await refreshTallies(viewer, Object.values(pages));
       const nearestCity = place.city ?? nearestTo(place.position, board.cities.values());
-      return new Serialized(`{${sections.join(',')},"nearestCityId":${JSON.stringify(nearestCity?.id ?? null)}}`);
+      return encodeObject<Today>({
+        ...mapValues(pages, (page) => cardPageJson(viewer, page, !place.city)),
+        nearestCityId: encodeAscii(nearestCity?.id ?? null),
+      });
     },
 
     listPins({ viewer }) {
       const pins = board.arrange(Date.now()).next.filter(({ night }) => canSee(viewer, night));
-      return new Serialized(`{"items":[${pins.map((entry) => entry.pinJson).join(',')}],"nextCursor":null}`);
+      return encodeObject<Page<Pin>>({
+        items: encodeList(pins.map((entry) => entry.pinJson)),
+        nextCursor: encodeAscii(null),
+      });
     },
 
     async listArtistNights({ viewer, params, query }) {
@@ -92,7 +103,7 @@ export function todayRoutes({ db, board }: Context) {
       if (page.items.length === 0 && (await db.$count(artists, eq(artists.id, params.id))) === 0)
         throw notFound('artist');
       await refreshTallies(viewer, [page]);
-      return new Serialized(cardPageJson(viewer, page, !place.city));
+      return cardPageJson(viewer, page, !place.city);
     },
-  } satisfies SomeHandlers;
+  };
 }

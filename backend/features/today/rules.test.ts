@@ -1,10 +1,10 @@
-import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
 import { TIME_ZONES } from '@nightlife/contract';
 import { directionOf, haversineToKm } from '@nightlife/contract/distance';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
 import { findOccurrence, firstUnended, occurrenceAt } from '@/features/nights/recurrence';
 import { reschedule } from '@/features/organizing/reschedule';
-import { Problem } from '@/server/problem';
+import { Problem } from '@/foundation/problem';
 import { byStartThenId, rank, rankKeyOf } from './ranking';
 import { sectionOf, windowsAt } from './sections';
 

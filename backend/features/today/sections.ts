@@ -1,5 +1,5 @@
 import type { Section, TimeZone } from '@nightlife/contract';
-import { localDate } from '@/features/nights/wall-clock';
+import { localDate } from '@/foundation/time';
 
 /** The instants that divide the sections during one local day. */
 export interface DayWindows {

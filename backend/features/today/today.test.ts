@@ -1,5 +1,5 @@
-import { describe, expect, test, vi } from 'vitest';
 import { card } from '@nightlife/contract';
+import { describe, expect, test, vi } from 'vitest';
 import { COIMBRA, inHours, kmNorthOf, LISBOA, PONTA_DELGADA, PORTO } from '@/testing/client';
 import { setClock, useSite } from '@/testing/test-site';
 

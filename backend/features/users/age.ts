@@ -1,5 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
-import { lisbonDate } from '@/features/nights/wall-clock';
+import { lisbonDate } from '@/foundation/time';
 
 /** Whole years on the Lisbon date; negative for a date that is yet to come. */
 export function ageAt(birthDate: string, now: number): number {

@@ -1,5 +1,6 @@
-import { and, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
+import { lockUser } from '@/database/locks';
 import {
   accounts,
   artistAnnouncements,
@@ -8,16 +9,15 @@ import {
   friendships,
   nights,
   notifications,
-  occurrences,
   reports,
   users,
 } from '@/database/schema';
 import { endAllSessions } from '@/features/auth/sessions';
-import { friendsOf } from '@/features/friends/circle';
+import { removeUncreditedOccurrences } from '@/features/going/levels';
 import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
 import { cancelNight } from '@/features/organizing/cancel';
+import { friendsOf } from '@/features/people/circle';
 import { reviseEverything, reviseNights } from '@/features/today/revisions';
-import { lockUser } from './lock-user';
 
 /** Takes a person out of everything that others see, and cancels their nights. The purge removes the rest. */
 export function closeAccount(db: Db, userId: string) {
@@ -54,10 +54,7 @@ export async function purgeDeletedAccounts(db: Db) {
 }
 
 async function purge(tx: Db, userId: string) {
-  // The occurrences that remain without a night all count towards levels, so those that never did must go.
-  await tx.delete(occurrences).where(sql`${occurrences.id} in (
-    select held.id from occurrences held join nights night on night.id = held.night_id
-    where night.organizer_id = ${userId} and night.hidden_at < held.end_at)`);
+  await removeUncreditedOccurrences(tx, userId);
   // An announcement's place among the followers may be this person's id. Starting over alerts nobody twice.
   await tx.update(artistAnnouncements).set({ afterUserId: null }).where(eq(artistAnnouncements.afterUserId, userId));
   const removed = await tx.delete(nights).where(eq(nights.organizerId, userId)).returning({ id: nights.id });

@@ -1,19 +1,19 @@
 import { and, eq } from 'drizzle-orm';
 import { users } from '@/database/schema';
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
-import { Problem } from '@/server/problem';
+import type { AlertDispatcher } from '@/features/alerts/dispatcher';
+import type { Services, SomeHandlers } from '@/features/routing';
+import { Problem } from '@/foundation/problem';
 import { closeAccount } from './deletion';
 import { changeProfile, readProfile } from './profile';
 
-export function userRoutes({ db, live, alerts }: Context) {
+export function userRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   return {
     readMe: ({ viewer }) => readProfile(db, viewer.id),
 
     async updateMe({ viewer, body }) {
       const outcome = await changeProfile(db, viewer, body);
       if (outcome === 'under_age') throw new Problem('under_age', 'You must be 16 or older. The account was deleted.');
-      live.countsChanged(outcome);
+      events.countsChanged(outcome);
       return readProfile(db, viewer.id);
     },
 
@@ -27,9 +27,9 @@ export function userRoutes({ db, live, alerts }: Context) {
 
     async deleteMe({ viewer }) {
       const { nightIds, friendIds } = await closeAccount(db, viewer.id);
-      live.disconnectUser(viewer.id);
-      live.countsChanged(nightIds);
-      live.tell(friendIds, 'friend:change');
+      events.disconnectUser(viewer.id);
+      events.countsChanged(nightIds);
+      events.tell(friendIds, 'friend:change');
       alerts.deliverSoon();
     },
   } satisfies SomeHandlers;

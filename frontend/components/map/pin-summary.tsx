@@ -1,4 +1,5 @@
 import type { Pin } from '@nightlife/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -8,7 +9,6 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { openDirections } from '@/services/directions';
 import { layout } from '@/styles/theme';
 import { startText } from '@/utils/night-text';
-import { useNavigation } from '@react-navigation/native';
 
 export function PinSummary({ pin }: { pin: Pin }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
-import { isBrokenReference, isDatabaseAway, rootCause } from '@/database/failures';
+import { isBrokenReference, isDatabaseAway, rootCause } from './failures';
 import { invalid, Problem } from './problem';
 
 /** Logs where and why something failed, and none of the data involved. */

@@ -1,4 +1,4 @@
-import { rootCause } from '@/database/failures';
+import { rootCause } from './failures';
 
 /** A mistake that whoever runs the command can mend. It is printed without a stack. */
 export class OperatorError extends Error {}

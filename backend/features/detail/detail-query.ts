@@ -1,10 +1,10 @@
 import type { Artist } from '@nightlife/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '@/database/database';
+import { parameter } from '@/database/prepared';
 import { occurrences } from '@/database/schema';
 import { isFollowedBy } from '@/features/artists/artist-fields';
-import { friendsGoingTo } from '@/features/friends/circle';
-import { parameter } from '@/features/prepared';
+import { friendsGoingTo } from '@/features/people/circle';
 
 /** One statement for all that Detail adds to a night's row, so that the counts and the names always agree. */
 export function prepareDetailQuery(db: Db) {

@@ -2,14 +2,14 @@ import type { NightDetail } from '@nightlife/contract';
 import { kmBetween } from '@nightlife/contract/distance';
 import { only, type Db } from '@/database/database';
 import type { NightRow } from '@/database/schema';
-import type { Viewer } from '@/features/auth/viewer';
-import { byName } from '@/features/friends/circle';
 import { countsFor } from '@/features/going/tally';
+import { describeNight, roundKm } from '@/features/nights/describe';
+import { findOccurrence, isOpen, occurrenceAt, runOf, type Occurrence } from '@/features/nights/recurrence';
 import { editableOccurrence } from '@/features/organizing/reschedule';
-import { notFound } from '@/server/problem';
-import { describeNight, roundKm } from './describe';
+import { byName } from '@/features/people/circle';
+import type { Viewer } from '@/features/routing';
+import { notFound } from '@/foundation/problem';
 import { prepareDetailQuery } from './detail-query';
-import { findOccurrence, isOpen, occurrenceAt, runOf, type Occurrence } from './recurrence';
 
 /** The occurrence that a night shows by default, or on a date. A draft shows the start that it was given. */
 export function shownOccurrence({ schedule, status }: NightRow, date?: string): Occurrence | undefined {

@@ -4,7 +4,7 @@ import { attendances, occurrences, users, type NightRow } from '@/database/schem
 import { storeAlerts } from '@/features/alerts/store';
 import { occurrenceAt, type Schedule } from '@/features/nights/recurrence';
 import { canSee } from '@/features/nights/visibility';
-import { HOUR_MS } from '@/features/nights/wall-clock';
+import { HOUR_MS } from '@/foundation/time';
 
 // What an edit does to the people who marked a night. The night's row must be locked.
 

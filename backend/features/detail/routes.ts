@@ -1,9 +1,8 @@
-import type { Context } from '@/server/context';
-import type { SomeHandlers } from '@/server/handlers';
+import { prepareNightFinder } from '@/features/nights/find-night';
+import type { Services, SomeHandlers } from '@/features/routing';
 import { createDetailReader } from './detail';
-import { prepareNightFinder } from './find-night';
 
-export function nightRoutes({ db }: Context) {
+export function detailRoutes({ db }: Services) {
   const findNight = prepareNightFinder(db);
   const readDetail = createDetailReader(db);
 

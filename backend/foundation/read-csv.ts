@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { csvParse } from 'd3-dsv';
-import { dataFile } from '@/server/paths';
+import { dataFile } from './paths';
 
 /** The records of one of the bundled data files. */
 export function readCsv<Column extends string>(file: string): Record<Column, string>[] {

@@ -1,0 +1,28 @@
+// Encoding a list as UTF-8 for each request is slow, so its parts are encoded once. They are kept as strings of one
+// character a byte, which join with each other and with ASCII like any string.
+
+declare const holds: unique symbol;
+
+/** The JSON of a `Value`. These functions alone make one, so its fields are checked like those of any object. */
+export type EncodedJson<Value> = string & { [holds]: Value };
+
+export const encodeJson = <Value>(value: Value) =>
+  Buffer.from(JSON.stringify(value)).toString('latin1') as EncodedJson<Value>;
+
+/** Faster, for a value whose only texts are ids and cursors. */
+export const encodeAscii = <Value>(value: Value) => JSON.stringify(value) as EncodedJson<Value>;
+
+export const encodeList = <Item>(items: EncodedJson<Item>[]) => `[${items.join(',')}]` as EncodedJson<Item[]>;
+
+export const encodeObject = <Value extends object>(fields: { [Name in keyof Value]: EncodedJson<Value[Name]> }) =>
+  `{${Object.entries<string>(fields)
+    .map(([name, json]) => `"${name}":${json}`)
+    .join(',')}}` as EncodedJson<Value>;
+
+/** One object with the fields of two, neither of them empty. */
+export const joinObjects = <First extends object, Second extends object>(
+  first: EncodedJson<First>,
+  second: EncodedJson<Second>,
+) => `${first.slice(0, -1)},${second.slice(1)}` as EncodedJson<First & Second>;
+
+export const bytesOf = (json: EncodedJson<unknown>) => Buffer.from(json, 'latin1');
