@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { alert, me, profileChanges, sessionRequest, signInForm, signInPageQuery } from './schemas/accounts';
 import { addressMatch, artist, artistInput, city, cityInput, university, universityInput } from './schemas/catalog';
 import {
+  dateParams,
   id,
   idParams,
   latitude,
@@ -17,8 +18,12 @@ import {
 import { friendCircle, requestOutcome } from './schemas/friends';
 import {
   cardList,
+  datesQuery,
   detailQuery,
   goingState,
+  myNightsQuery,
+  namedDate,
+  nightDate,
   nightDetail,
   nightSummary,
   occurrenceQuery,
@@ -28,7 +33,7 @@ import {
   today,
   todayQuery,
 } from './schemas/nights';
-import { newNight, nightChanges, report, reportInput } from './schemas/organizing';
+import { dateChanges, impact, impactQuery, newNight, nightChanges, report, reportInput } from './schemas/organizing';
 import { LIMITS } from './vocabulary';
 
 /** `account` is any session; `member` has also finished onboarding. Moderators may organize too. */
@@ -111,6 +116,14 @@ export const endpoints = {
     body: z.object({ acceptTerms: z.literal(true) }),
     response: me,
   },
+  listLostMarks: {
+    route: 'GET /me/lost-marks',
+    summary: 'The marks that you would lose at another university, or at none',
+    access: 'member',
+    query: z.object({ universityId: id.optional() }),
+    response: listOf(namedDate),
+  },
+  readAlerts: { route: 'POST /notifications/read', summary: 'Mark your alerts as read', access: 'member' },
   listAlerts: {
     route: 'GET /notifications',
     summary: 'Your alerts, newest first',
@@ -154,6 +167,14 @@ export const endpoints = {
     params: idParams,
     query: detailQuery,
     response: nightDetail,
+  },
+  listDates: {
+    route: 'GET /nights/:id/dates',
+    summary: "A night's dates that can be marked, or for its organizer the ended ones",
+    access: 'member',
+    params: idParams,
+    query: datesQuery,
+    response: listOf(nightDate),
   },
   markGoing: { route: 'POST /nights/:id/going', summary: 'Say that you are going', ...marking },
   unmarkGoing: { route: 'DELETE /nights/:id/going', summary: 'Take your mark back', ...marking },
@@ -285,11 +306,33 @@ export const endpoints = {
     access: 'organizer',
     params: idParams,
   },
+  updateDate: {
+    route: 'PATCH /nights/:id/dates/:date',
+    summary: 'Change one date of your night',
+    access: 'organizer',
+    params: dateParams,
+    body: dateChanges,
+    response: nightDetail,
+  },
+  cancelDate: {
+    route: 'DELETE /nights/:id/dates/:date',
+    summary: 'Cancel one date of your night and tell its attendees',
+    access: 'organizer',
+    params: dateParams,
+  },
+  readImpact: {
+    route: 'GET /nights/:id/impact',
+    summary: 'How many people an edit of your night would take a mark from',
+    access: 'organizer',
+    params: idParams,
+    query: impactQuery,
+    response: impact,
+  },
   listMyNights: {
     route: 'GET /me/nights',
-    summary: 'Your nights, newest first',
+    summary: 'Your nights, newest first, or one group of them by date',
     access: 'organizer',
-    query: pageQuery,
+    query: myNightsQuery,
     response: listOf(nightSummary),
   },
 

@@ -1,3 +1,4 @@
+export type * from './calls';
 export * from './endpoints';
 export * from './field-faults';
 export * from './problems';

@@ -9,6 +9,7 @@ export const PROBLEM_STATUS = {
   night_ended: 409,
   night_started: 409,
   night_hidden: 409,
+  night_edited: 409,
   date_taken: 409,
   wrong_state: 409,
   name_taken: 409,

@@ -31,8 +31,25 @@ export const TIME_ZONES = ['Europe/Lisbon', 'Atlantic/Madeira', 'Atlantic/Azores
 export type TimeZone = (typeof TIME_ZONES)[number];
 
 export const OPTIONAL_ALERT_KINDS = ['artist_nearby', 'friend_request', 'friend_going'] as const;
-export const ALERT_KINDS = [...OPTIONAL_ALERT_KINDS, 'night_changed', 'night_cancelled'] as const;
+export const ALERT_KINDS = [
+  ...OPTIONAL_ALERT_KINDS,
+  'night_changed',
+  'night_cancelled',
+  'night_hidden',
+  'night_restored',
+] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** What an alert says has changed. `audience` is why a mark was cancelled although its night goes on. */
+export const ALERT_CHANGES = ['time', 'venue', 'audience'] as const;
+export type AlertChange = (typeof ALERT_CHANGES)[number];
+
+/** What each date of a night has of its own. The start goes with the end, and a venue's name with its point. */
+export const DATE_FIELDS = ['title', 'type', 'description', 'posterId', 'lineup', 'venue', 'times'] as const;
+export type DateField = (typeof DATE_FIELDS)[number];
+
+export const NIGHT_GROUPS = ['drafts', 'upcoming', 'past'] as const;
+export type NightGroup = (typeof NIGHT_GROUPS)[number];
 
 export const APP_NAME = 'Nightlife Guide';
 export const API_PREFIX = '/api/v1';
@@ -43,6 +60,7 @@ export const LIMITS = {
   displayName: { min: 2, max: 40 },
   title: { min: 3, max: 80 },
   password: { min: 10, max: 200 },
+  description: 500,
   reportReason: 300,
   lineup: 30,
   nightHours: 24,

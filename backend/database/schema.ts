@@ -1,4 +1,14 @@
-import { ALERT_KINDS, NIGHT_STATUSES, NIGHT_TYPES, ROLES, TIME_ZONES, type Me } from '@nightlife/contract';
+import {
+  ALERT_CHANGES,
+  ALERT_KINDS,
+  DATE_FIELDS,
+  NIGHT_STATUSES,
+  NIGHT_TYPES,
+  ROLES,
+  TIME_ZONES,
+  type Me,
+  type TimeZone,
+} from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -18,7 +28,6 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Schedule } from '../features/nights/recurrence';
 
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
@@ -43,7 +52,20 @@ export const siteState = pgTable('site_state', {
   id: boolean().primaryKey().default(true),
   revision: integer().notNull().default(0),
   reloadRevision: integer().notNull().default(0),
+  /** How many of the conversions in `server/conversions.ts` the data has been through. */
+  conversions: integer().notNull().default(0),
 });
+
+/** The revision at which each thing on the board last changed. Only the triggers of migration 0001 write it. */
+export const revisions = pgTable(
+  'revisions',
+  {
+    id: uuid().primaryKey(),
+    kind: text({ enum: ['night', 'organizer', 'city'] }).notNull(),
+    revision: integer().notNull(),
+  },
+  (table) => [index().on(table.revision)],
+);
 
 export const cities = pgTable('cities', {
   id: generatedId(),
@@ -157,6 +179,8 @@ export const artists = pgTable('artists', {
   name: text().notNull(),
   searchName: text().notNull().unique(),
   createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+  /** False while it has been named only in drafts. */
+  listed: boolean().notNull().default(true),
 });
 
 export const artistFollows = pgTable(
@@ -183,53 +207,82 @@ export const posters = pgTable(
   (table) => [index().on(table.ownerId)],
 );
 
+/** What is the same for all the dates of a night. */
 export const nights = pgTable(
   'nights',
   {
     id: generatedId(),
     organizerId: ownedByUser(),
     requestKey: uuid(),
-    title: text().notNull(),
+    /** How many dates it has, cancelled ones included; null while it is weekly. */
+    dateCount: integer(),
+    /** When its last date ends; null while it is weekly, or a draft without a start. */
+    lastEndAt: instant(),
+    /** The end that a draft was given before it had a start. */
+    draftEnd: text(),
+    universityIds: uuid().array().notNull().default([]),
+    status: text({ enum: NIGHT_STATUSES }).notNull(),
+    hiddenAt: instant(),
+    /** Raised by each edit of its organizer. */
+    version: integer().notNull().default(0),
+    createdAt: stamp(),
+    updatedAt: stamp(),
+  },
+  (table) => [unique().on(table.organizerId, table.requestKey), index().on(table.lastEndAt)],
+);
+
+/**
+ * A row is a run, which holds every fact of the dates from `sequence` until the next run, or with `alone` an
+ * exception, which holds only the `ownFields` of that one date. `features/nights/series.ts` puts them together.
+ */
+export const nightFacts = pgTable(
+  'night_facts',
+  {
+    nightId: partOfNight(),
+    sequence: integer().notNull(),
+    alone: boolean().notNull(),
+    ownFields: text({ enum: DATE_FIELDS }).array().notNull().default([]),
+    cancelled: boolean().notNull().default(false),
+    title: text(),
     type: text({ enum: NIGHT_TYPES }),
+    description: text(),
     posterId: uuid().references(() => posters.id),
     venueName: text(),
     address: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     cityId: uuid().references(() => cities.id),
-    schedule: jsonb().$type<Schedule>(),
-    weekly: boolean().notNull().default(false),
-    /** When its last occurrence ends; null while it repeats. */
-    lastEndAt: instant(),
-    universityIds: uuid().array().notNull().default([]),
-    status: text({ enum: NIGHT_STATUSES }).notNull(),
-    hiddenAt: instant(),
-    revision: integer().notNull().default(0),
-    createdAt: stamp(),
-    updatedAt: stamp(),
+    timeZone: text({ enum: TIME_ZONES }).notNull().default('Europe/Lisbon'),
+    start: text(),
+    lengthMs: integer(),
   },
-  (table) => [
-    unique().on(table.organizerId, table.requestKey),
-    index().on(table.revision),
-    index().on(table.lastEndAt),
-    index().on(table.posterId),
-  ],
+  (table) => [primaryKey({ columns: [table.nightId, table.sequence, table.alone] }), index().on(table.posterId)],
 );
 
 export const nightArtists = pgTable(
   'night_artists',
   {
-    nightId: partOfNight(),
+    nightId: uuid().notNull(),
+    sequence: integer().notNull().default(0),
+    alone: boolean().notNull().default(false),
     artistId: uuid()
       .notNull()
       .references(() => artists.id),
     position: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.nightId, table.artistId] }), index().on(table.artistId)],
+  (table) => [
+    primaryKey({ columns: [table.nightId, table.sequence, table.alone, table.artistId] }),
+    index().on(table.artistId),
+    foreignKey({
+      name: 'night_artists_facts',
+      columns: [table.nightId, table.sequence, table.alone],
+      foreignColumns: [nightFacts.nightId, nightFacts.sequence, nightFacts.alone],
+    }).onDelete('cascade'),
+  ],
 );
 
 /**
- * An occurrence gets its row with its first mark. It is known by its place in the series, so it keeps its marks when
+ * The counts of an occurrence, from its first mark on. It is known by its place in the series, so it keeps its marks when
  * it moves, and it outlives a purged night, so that attendees keep their levels.
  */
 export const occurrences = pgTable(
@@ -255,6 +308,8 @@ export const attendances = pgTable(
     userId: ownedByUser(),
     /** Kept equal to the occurrence's by the foreign key, so that finding upcoming marks never reads past ones. */
     endAt: instant().notNull(),
+    /** The start and point that the attendee knows of. Null while those are still the occurrence's. */
+    told: jsonb().$type<{ start: number; lat: number; lng: number }>(),
     createdAt: stamp(),
   },
   (table) => [
@@ -295,17 +350,24 @@ export const notifications = pgTable(
     userId: ownedByUser(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
     nightId: uuid().references(() => nights.id, { onDelete: 'set null' }),
-    occurrenceId: integer().references(() => occurrences.id, { onDelete: 'set null' }),
+    sequence: integer(),
     actorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    artistId: uuid().references(() => artists.id, { onDelete: 'set null' }),
+    changes: text({ enum: ALERT_CHANGES }).array().notNull().default([]),
+    laterDates: integer().notNull().default(0),
+    /** What a cancellation is about, since that is gone. Those of release 0.1.0 have no date. */
+    cancelled: jsonb().$type<{ title: string; localStart?: string; timeZone?: TimeZone }>(),
+    read: boolean().notNull().default(false),
     sentAt: stamp(),
     /** Null once the push is delivered or given up. */
     pushDueAt: instant(),
+    pushedAt: instant(),
     pushAttempts: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.userId, table.serial),
     index().on(table.nightId),
-    index().on(table.occurrenceId),
+    index().on(table.artistId),
     index().on(table.actorId),
     index()
       .on(table.pushDueAt)
@@ -314,7 +376,7 @@ export const notifications = pgTable(
       .on(table.userId, table.nightId)
       .where(sql`kind = 'artist_nearby'`),
     uniqueIndex('one_friend_going_alert')
-      .on(table.userId, table.actorId, table.occurrenceId)
+      .on(table.userId, table.actorId, table.nightId, table.sequence)
       .where(sql`kind = 'friend_going'`),
   ],
 );
@@ -327,6 +389,8 @@ export const artistAnnouncements = pgTable('artist_announcements', {
     .notNull()
     .references(() => artists.id, { onDelete: 'cascade' }),
   afterUserId: uuid(),
+  /** The followers who had their turn before this edit. */
+  reached: jsonb().$type<{ cityIds: string[]; universityIds: string[] }>(),
 });
 
 /** Socket.IO's PostgreSQL adapter keeps long messages here for a moment. It sets the columns and the default. */

@@ -16,14 +16,19 @@ export const localDate = (instant: number, timeZone: TimeZone) => zoned(instant,
 
 export const lisbonDate = (instant: number) => localDate(instant, 'Europe/Lisbon');
 
+const hasOffset = (moment: string) => /(Z|[+-]\d\d:\d\d)$/.test(moment);
+
 /**
  * Reads a time as an instant if it has an offset, else as the wall clock of `timeZone`. A time that the clocks skip
  * moves forward an hour, and one that happens twice takes the first.
  */
-export function readMoment(text: string, timeZone: TimeZone): { instant: number; wallClock: string } {
-  if (/(Z|[+-]\d\d:\d\d)$/.test(text)) {
-    const instant = Date.parse(text);
-    return { instant, wallClock: zoned(instant, timeZone).toPlainDateTime().toString() };
-  }
-  return { instant: Temporal.PlainDateTime.from(text).toZonedDateTime(timeZone).epochMilliseconds, wallClock: text };
+export function readMoment(moment: string, timeZone: TimeZone): number {
+  if (hasOffset(moment)) return Date.parse(moment);
+  return Temporal.PlainDateTime.from(moment).toZonedDateTime(timeZone).epochMilliseconds;
+}
+
+/** The same wall clock some weeks on, without an offset. */
+export function weeksLater(moment: string, weeks: number, timeZone: TimeZone): string {
+  const wallClock = hasOffset(moment) ? zoned(Date.parse(moment), timeZone).toPlainDateTime().toString() : moment;
+  return new Date(Date.parse(`${wallClock}Z`) + weeks * WEEK_MS).toISOString().replace(/(\.000)?Z$/, '');
 }

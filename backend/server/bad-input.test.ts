@@ -64,6 +64,7 @@ async function validInput() {
     shortName: 'TN',
     cityId: site.cities.Porto,
     size: 'poster.jpg',
+    date: night.occurrenceDate,
     code: 'code',
     codeVerifier: 'verifier',
     acceptTerms: true,
@@ -79,6 +80,7 @@ test.each(withInput)('%s names the field at fault, and never fails', async (_, e
   const { moderator, ids, values } = await validInput();
   const [method, path] = endpoint.route.split(' ');
   values.id = ids[path.split('/').find((part) => part in ids)] ?? crypto.randomUUID();
+  if (path.includes('dates')) delete values.status;
   if (path.includes('requests')) values.status = 'accepted';
   const isForm = Boolean(endpoint.consumes);
   const valid = Object.fromEntries(
@@ -122,7 +124,8 @@ test.each(withInput.filter(([, { body }]) => body))(
   async (_, endpoint) => {
     const moderator = await site.moderator();
     const [method, path] = endpoint.route.split(' ');
-    const send = (body, headers) => moderator.send(method, path.replace(':id', crypto.randomUUID()), body, headers);
+    const send = (body, headers) =>
+      moderator.send(method, path.replace(':id', crypto.randomUUID()).replace(':date', '2027-01-13'), body, headers);
     const before = await site.dump();
     for (const body of ['{', '[]', 'null', '"text"', '', '{"__proto__":{"role":"moderator"}}'])
       expect((await send(body)).error.fields).toHaveProperty('body');

@@ -18,6 +18,7 @@ import type { Settings } from '@/foundation/settings';
 import { registerApi } from './api';
 import { registerApiDocs } from './api-docs';
 import type { Context } from './context';
+import { convertData } from './conversions';
 import { createSockets } from './sockets';
 import { runUpkeep, UPKEEP_EVERY_MS } from './upkeep';
 import { registerWebApp } from './web-app';
@@ -55,6 +56,7 @@ export async function buildServer({
   const limit = createRateLimiter(settings.rateLimitScale);
 
   await loadCatalogs(db);
+  await convertData(db);
   const upkeep = startJob(log, 'upkeep', UPKEEP_EVERY_MS, () => runUpkeep(database));
   await upkeep.run();
   const board = await Board.load(db);

@@ -14,7 +14,7 @@ const QUERY = new URLSearchParams({ ...COIMBRA, scope: 'tonight', q: 'secret' })
 const BODY = { reason: 'Test', acceptTerms: true, title: 'Test night', name: 'Test name' };
 // These list people by name and say nothing of nights. The others would end the walk.
 const ABOUT_PEOPLE = ['searchPeople', 'readFriends'];
-const FINAL = ['closeSession', 'deleteMe', 'deleteNight'];
+const FINAL = ['closeSession', 'deleteMe', 'deleteNight', 'cancelDate'];
 
 /** Calls every route of the contract with each of the ids, reads first. */
 async function walk(viewer, ids) {
@@ -24,7 +24,11 @@ async function walk(viewer, ids) {
   const answers = [];
   for (const { name, method, path, body } of routes) {
     for (const id of path.includes(':') ? ids : [undefined]) {
-      const { status, text } = await viewer.send(method, `${path.replaceAll(/:\w+/g, id)}?${QUERY}`, body && BODY);
+      const { status, text } = await viewer.send(
+        method,
+        `${path.replace(':date', '2027-01-13').replaceAll(/:\w+/g, id)}?${QUERY}`,
+        body && BODY,
+      );
       answers.push({ name, id, status, text });
     }
   }

@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { removeUnusedArtists } from '@/features/artists/lineup';
 import { forgetExpiredSignIns } from '@/features/auth/sessions';
 import { removeUnusedPosters } from '@/features/posters/store';
 import { purgeDeletedAccounts } from '@/features/users/deletion';
@@ -8,6 +9,7 @@ export const UPKEEP_EVERY_MS = 15 * 60_000;
 export async function runUpkeep({ db, maintain }: Database) {
   await purgeDeletedAccounts(db);
   await removeUnusedPosters(db);
+  await removeUnusedArtists(db);
   await forgetExpiredSignIns(db);
   await maintain?.();
 }

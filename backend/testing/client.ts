@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { samplePoster } from '../demo/sample-poster';
+import { checkAgainstContract } from './contract-check';
 
 // A client of a running server, for the API tests, the fault tests and the browser tests alike.
 
@@ -37,6 +38,7 @@ export class Caller {
     });
     const text = await response.text();
     const json = response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : undefined;
+    checkAgainstContract(method, path, response.status, json);
     return { status: response.status, headers: response.headers, text, body: json, error: json?.error };
   }
 

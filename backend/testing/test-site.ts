@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { openDatabase } from '@/database/open';
 import { appointModerator } from '@/features/moderation/appoint';
-import { reviseEverything } from '@/features/today/revisions';
 import { readSettings } from '@/foundation/settings';
 import { buildServer } from '@/server/build-server';
 import { Site } from './client';
@@ -39,7 +38,6 @@ export function useSite(environment = {}) {
     await site.context.alerts.drain();
     for (const table of ['occurrences', 'nights', 'users', 'artists', 'sign_in_attempts'])
       await site.db.execute(sql.raw(`delete from ${table}`));
-    await reviseEverything(site.db);
     site.pushes = [];
     site.sendPush = async (push) => void site.pushes.push(push);
   });

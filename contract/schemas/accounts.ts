@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ALERT_KINDS, LIMITS, OPTIONAL_ALERT_KINDS, ROLES } from '../vocabulary';
-import { calendarDate, id, line } from './common';
+import { ALERT_CHANGES, ALERT_KINDS, LIMITS, OPTIONAL_ALERT_KINDS, ROLES, TIME_ZONES } from '../vocabulary';
+import { calendarDate, id, line, person } from './common';
 
 export const username = z
   .string()
@@ -74,6 +74,15 @@ export const alert = z.object({
   nightId: z.string().nullable(),
   nightTitle: z.string().nullable(),
   occurrenceDate: z.string().nullable(),
+  localStart: z.string().nullable(),
+  timeZone: z.enum(TIME_ZONES).nullable(),
+  venueName: z.string().nullable(),
+  artistName: z.string().nullable(),
+  person: person.omit({ tag: true }).nullable(),
+  changes: z.array(z.enum(ALERT_CHANGES)),
+  /** How many of the recipient's later dates the same happened to. */
+  laterDates: z.number(),
+  read: z.boolean(),
   sentAt: z.string(),
 });
 export type Alert = z.infer<typeof alert>;

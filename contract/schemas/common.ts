@@ -10,12 +10,12 @@ const tidy = (text: string) => text.normalize().replace(/\s+/g, ' ').trim();
 export const line = ({ min, max }: { min: number; max: number }) => printable.overwrite(tidy).min(min).max(max);
 
 /** Text that may hold line breaks. */
-export const paragraph = (max: number) =>
+export const paragraph = ({ min, max }: { min: number; max: number }) =>
   z
     .string()
     .refine((text) => !UNPRINTABLE.test(text.replace(/[\t\r\n]/g, '')), 'control_characters')
-    .trim()
-    .min(1)
+    .overwrite((text) => text.normalize().replace(/\r\n?/g, '\n').trim())
+    .min(min)
     .max(max);
 
 export const searchText = z
@@ -27,6 +27,7 @@ export const searchText = z
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 export const calendarDate = z.iso.date().regex(/^(19|2\d)/);
+export const dateParams = z.object({ id, date: calendarDate });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
@@ -37,6 +38,12 @@ const queryNumber = (range: z.ZodNumber) =>
     .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e-?\d+)?$/)
     .transform(Number)
     .pipe(range);
+export const queryInteger = queryNumber(z.number().int().min(0).max(100_000));
+export const queryList = <Item extends z.ZodType<string, string>>(item: Item) =>
+  z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(item));
 export const queryFlag = z.stringbool({ truthy: ['true'], falsy: ['false'] });
 
 export const pageFields = {

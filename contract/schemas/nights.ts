@@ -1,12 +1,24 @@
 import { z } from 'zod';
-import { NIGHT_STATUSES, NIGHT_TYPES, SECTIONS, TIME_ZONES } from '../vocabulary';
+import { DATE_FIELDS, NIGHT_GROUPS, NIGHT_STATUSES, NIGHT_TYPES, SECTIONS, TIME_ZONES } from '../vocabulary';
 import { artist } from './catalog';
-import { bothCoordinates, calendarDate, id, listOf, pageFields, positionFields, queryFlag } from './common';
+import {
+  bothCoordinates,
+  calendarDate,
+  id,
+  listOf,
+  pageFields,
+  positionFields,
+  queryFlag,
+  queryInteger,
+  queryList,
+} from './common';
 
 /** The part of a card that is the same for every viewer. */
 export const cardFacts = z.object({
   id: z.string(),
   occurrenceDate: z.string(),
+  /** The occurrence's place in its series, which stays when it moves to another date. */
+  sequence: z.number(),
   title: z.string(),
   type: z.enum(NIGHT_TYPES),
   thumbnailUrl: z.string(),
@@ -20,6 +32,8 @@ export const cardFacts = z.object({
   localEnd: z.string(),
   timeZone: z.enum(TIME_ZONES),
   weekly: z.boolean(),
+  /** The weekday that it repeats on, where Sunday is 0. One date may have moved off it. */
+  weeklyOn: z.number().nullable(),
 });
 export type CardFacts = z.infer<typeof cardFacts>;
 
@@ -77,31 +91,57 @@ const unsetInDrafts = {
   localEnd: z.string().nullable(),
 };
 
-export const nightSummary = cardFacts.extend({
-  ...unsetInDrafts,
-  status: z.enum(NIGHT_STATUSES),
-  goingCount: z.number(),
-});
+const nightFacts = cardFacts.extend({ ...unsetInDrafts, status: z.enum(NIGHT_STATUSES) });
+
+export const nightSummary = nightFacts.extend({ goingCount: z.number(), hasPastDates: z.boolean() });
 export type NightSummary = z.infer<typeof nightSummary>;
 
+/** What Detail adds for the night's organizer. */
+const organizerFields = z.object({
+  version: z.number(),
+  universityIds: z.array(z.string()),
+  hasEnd: z.boolean(),
+  begun: z.boolean(),
+  /** What was changed for this date alone, and so stays through edits of the series. */
+  ownFields: z.array(z.enum(DATE_FIELDS)),
+  /** The occurrence that an edit of the series starts from, unless it names another. */
+  editable: z.object({ occurrenceDate: z.string(), localStart: z.string(), localEnd: z.string() }).optional(),
+});
+export type OrganizerFields = z.infer<typeof organizerFields>;
+
 export const nightDetail = card.extend({
-  ...nightSummary.shape,
+  ...nightFacts.shape,
+  ...organizerFields.partial().shape,
+  description: z.string().nullable(),
   lineup: z.array(artist),
   friendsGoing: z.array(z.object({ id: z.string(), displayName: z.string() })),
-  universityIds: z.array(z.string()).optional(),
-  hasEnd: z.boolean().optional(),
-  /** The times of the occurrence that an edit applies to, which is not the running one of a weekly night. */
-  editable: z.object({ localStart: z.string(), localEnd: z.string() }).optional(),
+  own: z.boolean(),
+  /** Whether it has an unended date besides this one. */
+  hasOtherDates: z.boolean(),
 });
 export type NightDetail = z.infer<typeof nightDetail>;
 
+/** Enough to name one date of a night. */
+export const namedDate = cardFacts.pick({
+  id: true,
+  occurrenceDate: true,
+  sequence: true,
+  title: true,
+  venueName: true,
+  localStart: true,
+  endAt: true,
+  timeZone: true,
+});
+export type NamedDate = z.infer<typeof namedDate>;
+
+export const nightDate = namedDate.extend(goingState.shape);
+export type NightDate = z.infer<typeof nightDate>;
+export const datesQuery = z.object({ past: queryFlag.optional(), ...pageFields });
+export const myNightsQuery = z.object({ group: z.enum(NIGHT_GROUPS).optional(), ...pageFields });
+
 const placeFields = { ...positionFields, cityId: id.optional(), ...pageFields };
 const filterFields = {
-  type: z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(z.enum(NIGHT_TYPES)))
-    .optional(),
+  type: queryList(z.enum(NIGHT_TYPES)).optional(),
   myUniversity: queryFlag.optional(),
 };
 
@@ -112,4 +152,6 @@ export type TodayQuery = z.infer<typeof todayQuery>;
 export const sectionQuery = todayQuery.safeExtend({ scope: z.enum(SECTIONS) });
 
 export const occurrenceQuery = z.object({ occurrenceDate: calendarDate.optional() });
-export const detailQuery = occurrenceQuery.extend(positionFields).superRefine(bothCoordinates);
+export const detailQuery = occurrenceQuery
+  .extend({ ...positionFields, sequence: queryInteger.optional() })
+  .superRefine(bothCoordinates);

@@ -1,6 +1,5 @@
 import { is, sql } from 'drizzle-orm';
 import { PgTable } from 'drizzle-orm/pg-core';
-import { reviseEverything } from '@/features/today/revisions';
 import { explainFailure, OperatorError } from '@/foundation/operator-error';
 import { rowsOf, type Db } from '../database';
 import * as schema from '../schema';
@@ -27,11 +26,14 @@ export function restore(db: Db, { file, schemaVersion }: CheckedBackup, setting:
       await tx.execute(sql`lock table ${allTables}`);
       await requireUnused(tx, setting);
 
+      const [state] = await tx.select().from(schema.siteState);
       await tx.execute(sql`drop table ${allTables}`);
       await runAll(tx, statementsOf(migrations.filter(({ version }) => version <= schemaVersion)));
-      await withoutForeignKeys(tx, () => load(tx, file));
+      await withoutKeysOrTriggers(tx, () => load(tx, file));
       await runAll(tx, statementsOf(migrations.filter(({ version }) => version > schemaVersion)));
-      await reviseEverything(tx);
+      // Past what any running server has seen, so that it loads its board again.
+      const revision = sql`${schema.siteState.revision} + ${state?.revision ?? 0} + 1`;
+      await tx.update(schema.siteState).set({ revision, reloadRevision: revision });
       await tx.execute(sql`analyze ${allTables}`);
     }),
   );
@@ -46,13 +48,17 @@ async function runAll(tx: Db, statements: string[]) {
   for (const statement of statements) await tx.execute(sql.raw(statement));
 }
 
-// Lets the tables arrive in any order. Adding the keys back checks every row.
-async function withoutForeignKeys(tx: Db, work: () => Promise<void>) {
+// Lets the tables arrive in any order, and as they were. Adding the keys back checks every row.
+async function withoutKeysOrTriggers(tx: Db, work: () => Promise<void>) {
   const keys = await rowsOf<{ drop: string; add: string }>(
     tx,
     sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
         format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace order by oid`,
+      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+      union all
+      select format('alter table %s disable trigger %I', tgrelid::regclass, tgname),
+        format('alter table %s enable trigger %I', tgrelid::regclass, tgname)
+      from pg_trigger where not tgisinternal`,
   );
   for (const { drop } of keys) await tx.execute(sql.raw(drop));
   await work();

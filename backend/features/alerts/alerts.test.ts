@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { inHours, LISBOA, PORTO } from '@/testing/client';
+import { inHours, LISBOA, PONTA_DELGADA, PORTO } from '@/testing/client';
 import { setClock, useSite } from '@/testing/test-site';
 
 const site = useSite();
@@ -8,10 +8,12 @@ const drain = () => site.context.alerts.drain();
 describe('artist alerts', () => {
   async function stage() {
     const organizer = await site.organizer();
-    const { lineup } = await organizer.post('/nights', {
-      title: 'Draft',
+    const { id, lineup } = await organizer.publish({
+      ...PONTA_DELGADA,
+      startAt: inHours(1),
       lineup: [{ name: 'Artist Z' }, { name: 'Artist Y' }],
     });
+    await organizer.delete(`/nights/${id}`);
     const follower = async (profile) => {
       const person = await site.member({ city: 'Porto', ...profile });
       for (const { id } of lineup) await person.post(`/artists/${id}/follow`);

@@ -1,10 +1,9 @@
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { isAnyOf, type Db } from '@/database/database';
-import { nights, notifications, sessions, users } from '@/database/schema';
-import { audienceFields } from '@/features/nights/find-night';
+import { notifications, sessions } from '@/database/schema';
 import type { PushSender } from './push-sender';
-import { mayReach } from './store';
+import { readAlerts } from './true-alerts';
 
 const PUSHES_A_BATCH = 100;
 const MOST_ATTEMPTS = 10;
@@ -24,30 +23,34 @@ export async function deliverBatch(db: Db, sender: PushSender, log: FastifyBaseL
     .for('update', { skipLocked: true });
   const claimed = await db
     .update(notifications)
-    .set({ pushDueAt: new Date(Date.now() + CLAIM_MS), pushAttempts: sql`${pushAttempts} + 1` })
+    .set({ pushDueAt: new Date(Date.now() + CLAIM_MS), pushedAt: new Date(), pushAttempts: sql`${pushAttempts} + 1` })
     .where(sql`${id} = any(array${due})`)
     .returning({ id });
   if (claimed.length === 0) return false;
 
   const settled = new Set(claimed.map((alert) => alert.id));
-  const pushes = await db
-    .select({
-      alert: notifications,
-      token: sessions.pushToken,
-      recipient: { id: users.id, universityId: users.universityId },
-      night: audienceFields,
-    })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, notifications.userId))
-    .innerJoin(sessions, and(eq(sessions.userId, users.id), isNotNull(sessions.pushToken)))
-    .leftJoin(nights, eq(nights.id, notifications.nightId))
-    .where(isAnyOf(id, [...settled]));
+  const alerts = (await readAlerts(db, isAnyOf(id, [...settled]), PUSHES_A_BATCH)).flatMap(({ stored, says }) =>
+    says ? [stored] : [],
+  );
+  const devices = await db
+    .select({ userId: sessions.userId, token: sessions.pushToken })
+    .from(sessions)
+    .where(
+      and(
+        isAnyOf(
+          sessions.userId,
+          alerts.map(({ userId }) => userId),
+        ),
+        isNotNull(sessions.pushToken),
+      ),
+    );
 
   await Promise.all(
-    pushes.map(async ({ alert, token, recipient, night }) => {
-      if (!mayReach(recipient, alert.kind, night)) return;
+    alerts.map(async (alert) => {
+      const token = devices.find(({ userId }) => userId === alert.userId)?.token;
+      if (!token) return;
       try {
-        await sender.send(token!, { kind: alert.kind, nightId: alert.nightId });
+        await sender.send(token, { kind: alert.kind, nightId: alert.nightId });
       } catch {
         // The sender's own message may quote the token.
         log.warn({ kind: alert.kind, attempt: alert.pushAttempts }, 'A push failed');

@@ -1,41 +1,37 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import type { Alert } from '@nightlife/contract';
+import { and, eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
-import { nights, notifications, occurrences } from '@/database/schema';
-import { audienceFields } from '@/features/nights/find-night';
+import { notifications } from '@/database/schema';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { decodeCursor, pageOf } from '@/foundation/paging';
-import { mayReach } from './store';
+import { readAlerts } from './true-alerts';
 
 const serialCursor = z.tuple([z.int()]);
 
 export function alertRoutes({ db }: Services) {
   return {
     async listAlerts({ viewer, query: { cursor, limit } }) {
-      const after = decodeCursor(cursor, serialCursor);
-      const rows = await db
-        .select({
-          alert: notifications,
-          night: { ...audienceFields, title: nights.title },
-          occurrenceDate: occurrences.date,
-        })
-        .from(notifications)
-        .leftJoin(nights, eq(nights.id, notifications.nightId))
-        .leftJoin(occurrences, eq(occurrences.id, notifications.occurrenceId))
-        .where(and(eq(notifications.userId, viewer.id), after && lt(notifications.serial, after[0])))
-        .orderBy(desc(notifications.serial))
-        .limit(limit + 1);
-      const { items, nextCursor } = pageOf(rows, limit, ({ alert }) => [alert.serial]);
-      return {
-        nextCursor,
-        items: items
-          .filter(({ alert, night }) => mayReach(viewer, alert.kind, night))
-          .map(({ alert, night, occurrenceDate }) => ({
-            ...alert,
-            occurrenceDate,
-            nightTitle: night?.title ?? null,
-            sentAt: alert.sentAt.toISOString(),
-          })),
-      };
+      let [before] = decodeCursor(cursor, serialCursor) ?? [];
+      const listed: (Alert & { serial: number })[] = [];
+      // Alerts that are no longer true do not shorten the page.
+      while (listed.length <= limit) {
+        const own = and(
+          eq(notifications.userId, viewer.id),
+          before === undefined ? undefined : lt(notifications.serial, before),
+        );
+        const batch = await readAlerts(db, own, 2 * limit);
+        for (const { stored, says } of batch) if (says) listed.push({ ...says, serial: stored.serial });
+        if (batch.length < 2 * limit) break;
+        before = batch.at(-1)!.stored.serial;
+      }
+      return pageOf(listed, limit, ({ serial }) => [serial]);
+    },
+
+    async readAlerts({ viewer }) {
+      await db
+        .update(notifications)
+        .set({ read: true })
+        .where(and(eq(notifications.userId, viewer.id), eq(notifications.read, false)));
     },
   } satisfies SomeHandlers;
 }

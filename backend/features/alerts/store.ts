@@ -1,34 +1,86 @@
 import type { AlertKind } from '@nightlife/contract';
-import { sql } from 'drizzle-orm';
-import type { Db } from '@/database/database';
-import { canSee, type Audience, type Onlooker } from '@/features/nights/visibility';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { union } from 'es-toolkit';
+import { isAnyOf, type Db } from '@/database/database';
+import { notifications } from '@/database/schema';
+import { DAY_MS } from '@/foundation/time';
 
-interface Recipient {
-  id: string;
-  alerts: Partial<Record<AlertKind, boolean>>;
-}
+// Alerts are stored in the transaction of their cause.
 
-interface NewAlert {
-  kind: AlertKind;
-  nightId?: string;
-  occurrenceId?: number;
-  actorId?: string;
-}
+type Row = typeof notifications.$inferInsert;
+type NewAlert = Pick<
+  Row,
+  'userId' | 'nightId' | 'sequence' | 'actorId' | 'artistId' | 'changes' | 'laterDates' | 'cancelled' | 'pushedAt'
+>;
 
-/** Stores an alert, in the transaction of its cause, for those who want its kind and have not had it. */
-export async function storeAlerts(tx: Db, recipients: Recipient[], { kind, nightId, occurrenceId, actorId }: NewAlert) {
-  const userIds = recipients.filter(({ alerts }) => alerts[kind] !== false).map(({ id }) => id);
-  if (userIds.length === 0) return;
+const BETWEEN_PUSHES_MINUTES = 10;
+const BETWEEN_REQUEST_ALERTS_MS = 30 * DAY_MS;
+
+/** Stores alerts for those who want their kind and have not had them. */
+export async function storeAlerts(tx: Db, kind: AlertKind, alerts: NewAlert[]) {
+  if (alerts.length === 0) return;
   const now = sql`${new Date().toISOString()}::timestamptz`;
   await tx.execute(sql`
-    insert into notifications (user_id, kind, night_id, occurrence_id, actor_id, sent_at, push_due_at)
-    select recipient.id, ${kind}, ${nightId ?? null}::uuid, ${occurrenceId ?? null}::int, ${actorId ?? null}::uuid, ${now},
-      (select ${now} from sessions where user_id = recipient.id and push_token is not null limit 1)
-    from unnest(${sql.param(userIds)}::uuid[]) as recipient (id)
+    insert into notifications (user_id, kind, night_id, sequence, actor_id, artist_id, changes, later_dates, cancelled,
+      sent_at, pushed_at, push_due_at)
+    select users.id, ${kind}, "nightId", sequence, "actorId", "artistId", coalesce(changes, '{}'), coalesce("laterDates", 0),
+      cancelled, ${now}, "pushedAt",
+      (select greatest(${now}, "pushedAt" + make_interval(mins => ${BETWEEN_PUSHES_MINUTES}))
+        from sessions where user_id = users.id and push_token is not null limit 1)
+    from json_to_recordset(${JSON.stringify(alerts)}::text::json) as alert ("userId" uuid, "nightId" uuid, sequence int,
+      "actorId" uuid, "artistId" uuid, changes text[], "laterDates" int, cancelled jsonb, "pushedAt" timestamptz)
+    join users on users.id = "userId"
+    where users.alerts -> ${kind}::text is distinct from 'false'
     on conflict do nothing`);
 }
 
-/** An alert about a night reaches only those who may see it, except that attendees hear of a cancellation. */
-export function mayReach(recipient: Onlooker, kind: AlertKind, night: Audience | null): boolean {
-  return kind === 'friend_request' || kind === 'night_cancelled' || (night !== null && canSee(recipient, night));
+/** Each alert takes the place of the one before it for that person and date. Its push waits if that one's was recent. */
+export async function replaceAlerts(
+  tx: Db,
+  kind: AlertKind,
+  nightId: string,
+  alerts: (NewAlert & { sequence: number })[],
+) {
+  const { userId, sequence, changes, pushedAt } = notifications;
+  const samePlace = sql`(${userId}, ${sequence}) in (select * from unnest(
+    ${sql.param(alerts.map((alert) => alert.userId))}::uuid[], ${sql.param(alerts.map((alert) => alert.sequence))}::int[]))`;
+  const replaced = await tx
+    .delete(notifications)
+    .where(and(eq(notifications.nightId, nightId), eq(notifications.kind, kind), samePlace))
+    .returning({ userId, changes, pushedAt });
+  const before = new Map(replaced.map((alert) => [alert.userId, alert]));
+  await storeAlerts(
+    tx,
+    kind,
+    alerts.map((alert) => {
+      const earlier = before.get(alert.userId);
+      return { ...alert, pushedAt: earlier?.pushedAt, changes: union(earlier?.changes ?? [], alert.changes ?? []) };
+    }),
+  );
+}
+
+/** Asking again within 30 days lists the first alert again, and pushes nothing. */
+export async function alertOfRequest(tx: Db, userId: string, actorId: string) {
+  const earlier = and(
+    eq(notifications.userId, userId),
+    eq(notifications.actorId, actorId),
+    eq(notifications.kind, 'friend_request'),
+  );
+  await tx
+    .delete(notifications)
+    .where(and(earlier, lte(notifications.sentAt, new Date(Date.now() - BETWEEN_REQUEST_ALERTS_MS))));
+  if ((await tx.$count(notifications, earlier)) === 0) await storeAlerts(tx, 'friend_request', [{ userId, actorId }]);
+}
+
+/** For dates that are gone. If the night is made weekly again, their numbers are used anew. */
+export async function forgetAlertsOf(tx: Db, nightId: string, sequences: number[]) {
+  await tx
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.nightId, nightId),
+        isAnyOf(notifications.sequence, sequences),
+        inArray(notifications.kind, ['night_changed', 'friend_going']),
+      ),
+    );
 }

@@ -2,19 +2,12 @@ import { searchText } from '@nightlife/contract';
 import { foldText } from '@nightlife/contract/search-text';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Db } from '@/database/database';
 import { artistFollows, artists } from '@/database/schema';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { decodeCursor, pageOf } from '@/foundation/paging';
-import { found } from '@/foundation/problem';
-import { artistFields, isFollowedBy } from './artist-fields';
+import { artistFields, findArtist, isFollowedBy, isKnownTo } from './artist-fields';
 
 const nameCursor = z.tuple([searchText]);
-
-async function findArtist(db: Db, viewerId: string, id: string) {
-  const [artist] = await db.select(artistFields(viewerId)).from(artists).where(eq(artists.id, id));
-  return found(artist, 'artist');
-}
 
 export function artistRoutes({ db }: Services) {
   return {
@@ -27,7 +20,12 @@ export function artistRoutes({ db }: Services) {
         .select({ ...artistFields(viewer.id), searchName: artists.searchName })
         .from(artists)
         .where(
-          and(...words, following ? isFollowedBy(viewer.id) : undefined, after && gt(artists.searchName, after[0])),
+          and(
+            ...words,
+            isKnownTo(viewer.id),
+            following ? isFollowedBy(viewer.id) : undefined,
+            after && gt(artists.searchName, after[0]),
+          ),
         )
         .orderBy(artists.searchName)
         .limit(limit + 1);

@@ -1,14 +1,14 @@
 import { arrayContains, eq } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
-import { artists, cities, nights, universities } from '@/database/schema';
+import { artists, cities, nightFacts, nights, universities } from '@/database/schema';
 import type { Services, SomeHandlers } from '@/features/routing';
-import { reviseEverything } from '@/features/today/revisions';
 import { isBrokenReference, isDuplicate } from '@/foundation/failures';
 import { whole } from '@/foundation/paging';
 import { found, Problem } from '@/foundation/problem';
 import { requireCatalogRows } from './references';
 import { cityRow, withSearchName } from './rows';
 
+const nameTaken = () => new Problem('name_taken', 'name is already in the catalog.', { name: 'invalid' });
 const inUse = () => new Problem('in_use', 'This is in use by people or nights.');
 
 export function catalogRoutes({ db }: Services) {
@@ -17,17 +17,10 @@ export function catalogRoutes({ db }: Services) {
     try {
       return await transact(db, work);
     } catch (error) {
-      if (isDuplicate(error)) throw new Problem('name_taken', 'name is already in the catalog.', { name: 'invalid' });
+      if (isDuplicate(error)) throw nameTaken();
       throw isBrokenReference(error) ? inUse() : error;
     }
   }
-
-  const editCities = <Result>(work: (tx: Db) => Promise<Result>) =>
-    edit(async (tx) => {
-      const result = await work(tx);
-      await reviseEverything(tx);
-      return result;
-    });
 
   async function remove(tx: Db, table: typeof cities | typeof universities | typeof artists, id: string) {
     found((await tx.delete(table).where(eq(table.id, id)).returning({ id: table.id }))[0], 'catalog row');
@@ -37,17 +30,17 @@ export function catalogRoutes({ db }: Services) {
     listCities: async () => whole(await db.select().from(cities).orderBy(cities.searchName)),
     listUniversities: async () => whole(await db.select().from(universities).orderBy(universities.searchName)),
 
-    createCity: ({ body }) => editCities(async (tx) => only(await tx.insert(cities).values(cityRow(body)).returning())),
+    createCity: ({ body }) => edit(async (tx) => only(await tx.insert(cities).values(cityRow(body)).returning())),
     updateCity: ({ params, body }) =>
-      editCities(async (tx) => {
+      edit(async (tx) => {
         const before = found((await tx.select().from(cities).where(eq(cities.id, params.id)).for('update'))[0], 'city');
         const after = cityRow({ ...before, ...body });
         // Its nights keep the zone that they were published in.
-        if (after.timeZone !== before.timeZone && (await tx.$count(nights, eq(nights.cityId, params.id))) > 0)
+        if (after.timeZone !== before.timeZone && (await tx.$count(nightFacts, eq(nightFacts.cityId, params.id))) > 0)
           throw inUse();
         return only(await tx.update(cities).set(after).where(eq(cities.id, params.id)).returning());
       }),
-    deleteCity: ({ params }) => editCities((tx) => remove(tx, cities, params.id)),
+    deleteCity: ({ params }) => edit((tx) => remove(tx, cities, params.id)),
 
     createUniversity: ({ body }) =>
       edit(async (tx) => {
@@ -72,14 +65,20 @@ export function catalogRoutes({ db }: Services) {
       }),
 
     createArtist: ({ viewer, body }) =>
-      edit(async (tx) =>
-        only(
-          await tx
-            .insert(artists)
-            .values(withSearchName({ ...body, createdBy: viewer.id }))
-            .returning(),
-        ),
-      ),
+      edit(async (tx) => {
+        const [artist] = await tx
+          .insert(artists)
+          .values(withSearchName({ ...body, createdBy: viewer.id }))
+          // A name that is only in a draft is not in the catalog yet.
+          .onConflictDoUpdate({
+            target: artists.searchName,
+            set: { ...body, listed: true },
+            setWhere: eq(artists.listed, false),
+          })
+          .returning();
+        if (!artist) throw nameTaken();
+        return artist;
+      }),
     updateArtist: ({ params, body }) =>
       edit(async (tx) =>
         found(

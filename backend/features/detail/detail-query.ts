@@ -1,32 +1,34 @@
-import type { Artist } from '@nightlife/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '@/database/database';
+import { jsonList } from '@/database/json';
 import { parameter } from '@/database/prepared';
-import { occurrences } from '@/database/schema';
-import { isFollowedBy } from '@/features/artists/artist-fields';
+import { artistFollows, occurrences } from '@/database/schema';
+import { isMarkedBy } from '@/features/going/tally';
 import { friendsGoingTo } from '@/features/people/circle';
 
-/** One statement for all that Detail adds to a night's row, so that the counts and the names always agree. */
+/** One statement for all that Detail adds to a night, so that the counts and the names always agree. */
 export function prepareDetailQuery(db: Db) {
   const viewerId = parameter('viewerId', 'uuid');
-  const nightId = parameter('nightId', 'uuid');
+  const { artistId, userId } = artistFollows;
   return (
     db
       .select({
         tally: occurrences,
-        going: sql<boolean>`exists (
-          select from attendances mark where mark.occurrence_id = ${occurrences.id} and mark.user_id = ${viewerId})`,
+        going: isMarkedBy(viewerId),
         friendsGoing: friendsGoingTo(viewerId, occurrences.id),
-        lineup: sql<Artist[]>`to_json(array(
-          select json_build_object('id', artists.id, 'name', artists.name, 'following', ${isFollowedBy(viewerId)})
-          from night_artists billed join artists on artists.id = billed.artist_id
-          where billed.night_id = ${nightId} order by billed.position))`,
+        followedIds: jsonList(
+          artistId,
+          sql`${artistFollows} where ${userId} = ${viewerId} and ${artistId} = any(${parameter('artistIds', 'uuid[]')})`,
+        ),
       })
       // Gives a row also to an occurrence that nobody marked.
       .from(sql`(select) as one_row`)
       .leftJoin(
         occurrences,
-        and(eq(occurrences.nightId, nightId), eq(occurrences.sequence, parameter('sequence', 'int'))),
+        and(
+          eq(occurrences.nightId, parameter('nightId', 'uuid')),
+          eq(occurrences.sequence, parameter('sequence', 'int')),
+        ),
       )
       .prepare('night_detail')
   );

@@ -1,61 +1,87 @@
-import type { NightDetail } from '@nightlife/contract';
+import type { DateField, NightDetail, OrganizerFields } from '@nightlife/contract';
 import { kmBetween } from '@nightlife/contract/distance';
 import { only, type Db } from '@/database/database';
-import type { NightRow } from '@/database/schema';
 import { countsFor } from '@/features/going/tally';
-import { describeNight, roundKm } from '@/features/nights/describe';
-import { findOccurrence, isOpen, occurrenceAt, runOf, type Occurrence } from '@/features/nights/recurrence';
-import { editableOccurrence } from '@/features/organizing/reschedule';
+import { describeNight, roundKm, shownFacts, shownOccurrence } from '@/features/nights/describe';
+import type { Night } from '@/features/nights/find-night';
+import {
+  editableOccurrence,
+  exceptionAt,
+  isHeld,
+  isOpen,
+  occurrenceAt,
+  occurrenceOn,
+  occurrencesAfter,
+  type Occurrence,
+} from '@/features/nights/series';
 import { byName } from '@/features/people/circle';
-import type { Viewer } from '@/features/routing';
-import { notFound } from '@/foundation/problem';
+import type { Call, Viewer } from '@/features/routing';
+import { found, notFound } from '@/foundation/problem';
 import { prepareDetailQuery } from './detail-query';
 
-/** The occurrence that a night shows by default, or on a date. A draft shows the start that it was given. */
-export function shownOccurrence({ schedule, status }: NightRow, date?: string): Occurrence | undefined {
-  if (!schedule) return undefined;
-  if (status === 'draft') return occurrenceAt(schedule, 0);
-  const now = Date.now();
-  const occurrence = findOccurrence(schedule, date, now);
-  if (!occurrence || !isOpen(schedule, occurrence, now)) throw notFound('night');
-  return occurrence;
+type DetailOptions = Call<'readNight'>['query'];
+
+function askedOccurrence(night: Night, { sequence, occurrenceDate }: DetailOptions): Occurrence | undefined {
+  const { series, status } = night;
+  if (status === 'draft') return shownOccurrence(night);
+  if (sequence !== undefined)
+    return found(isHeld(series, sequence) ? occurrenceAt(series, sequence) : undefined, 'night');
+  return occurrenceDate ? found(occurrenceOn(series, occurrenceDate), 'night') : shownOccurrence(night);
 }
 
-interface DetailOptions {
-  occurrenceDate?: string;
-  lat?: number;
-  lng?: number;
+function hasOtherDates({ series, status }: Night, shown: Occurrence | undefined, now: number): boolean {
+  if (status === 'draft') return false;
+  for (const { sequence } of occurrencesAfter(series, now)) if (sequence !== shown?.sequence) return true;
+  return false;
+}
+
+function organizerFields(night: Night, shown: Occurrence | undefined, now: number): OrganizerFields {
+  const { series, status, version, universityIds, draftEnd } = night;
+  const editable = status === 'draft' ? shown : editableOccurrence(series, now);
+  return {
+    version,
+    universityIds,
+    hasEnd: shownFacts(night, shown).times.lengthMs !== null || draftEnd !== null,
+    begun: status !== 'draft' && shown!.start <= now,
+    ownFields: Object.keys((shown && exceptionAt(series, shown.sequence)?.facts) ?? {}) as DateField[],
+    editable: editable && { ...editable, occurrenceDate: editable.date },
+  };
 }
 
 export function createDetailReader(db: Db) {
   const query = prepareDetailQuery(db);
 
-  return async (
-    viewer: Viewer,
-    night: NightRow,
-    { occurrenceDate, lat, lng }: DetailOptions = {},
-  ): Promise<NightDetail> => {
-    const occurrence = shownOccurrence(night, occurrenceDate);
-    const { tally, going, friendsGoing, lineup } = only(
-      await query.execute({ viewerId: viewer.id, nightId: night.id, sequence: occurrence?.sequence ?? null }),
+  return async (viewer: Viewer, night: Night, options: DetailOptions = {}): Promise<NightDetail> => {
+    const now = Date.now();
+    const occurrence = askedOccurrence(night, options);
+    const { description, lineup, venue } = shownFacts(night, occurrence);
+    const { tally, going, friendsGoing, followedIds } = only(
+      await query.execute({
+        viewerId: viewer.id,
+        nightId: night.id,
+        sequence: occurrence?.sequence ?? null,
+        artistIds: lineup.map(({ id }) => id),
+      }),
     );
-    const measurable = lat !== undefined && lng !== undefined && night.lat !== null && night.lng !== null;
+    // A date that had marks when it moved past the 60 days stays open.
+    if (occurrence && !tally && night.status !== 'draft' && !isOpen(night.series, occurrence, now))
+      throw notFound('night');
 
+    const own = night.organizerId === viewer.id;
+    const { lat, lng } = options;
+    const measurable = lat !== undefined && lng !== undefined && venue.lat !== null;
     return {
       ...describeNight(night, occurrence),
       ...countsFor(viewer, tally ?? undefined),
-      ...(night.organizerId === viewer.id && organizerFields(night)),
-      distanceKm: measurable ? roundKm(kmBetween({ lat, lng }, { lat: night.lat!, lng: night.lng! })) : null,
+      ...(own && organizerFields(night, occurrence, now)),
+      own,
+      description,
+      hasOtherDates: hasOtherDates(night, occurrence, now),
+      distanceKm: measurable ? roundKm(kmBetween({ lat, lng }, { lat: venue.lat!, lng: venue.lng! })) : null,
       going,
       friendCount: friendsGoing.length,
       friendsGoing: friendsGoing.sort(byName),
-      lineup,
+      lineup: lineup.map((artist) => ({ ...artist, following: followedIds.includes(artist.id) })),
     };
   };
-}
-
-function organizerFields({ schedule, status, universityIds }: NightRow) {
-  if (!schedule) return { universityIds, hasEnd: false };
-  const editable = status === 'draft' ? occurrenceAt(schedule, 0) : editableOccurrence(schedule, Date.now());
-  return { universityIds, hasEnd: runOf(schedule, editable.sequence).lengthMs !== null, editable };
 }

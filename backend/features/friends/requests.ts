@@ -3,7 +3,7 @@ import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
 import { lockNamed } from '@/database/locks';
 import { friendships, isOnboarded, users } from '@/database/schema';
-import { storeAlerts } from '@/features/alerts/store';
+import { alertOfRequest } from '@/features/alerts/store';
 import { byName, friendsOf, personFields } from '@/features/people/circle';
 import { found, invalid, noSession, Problem } from '@/foundation/problem';
 
@@ -35,7 +35,7 @@ export async function requestFriendship(db: Db, senderId: string, targetId: stri
       .orderBy(users.id)
       .for('share');
     if (!pair.some(({ id }) => id === senderId)) throw noSession();
-    const target = found(
+    found(
       pair.find(({ id }) => id === targetId),
       'person',
     );
@@ -58,7 +58,7 @@ export async function requestFriendship(db: Db, senderId: string, targetId: stri
         .values({ requesterId: senderId, addresseeId: targetId, status: 'pending' })
         .returning(),
     );
-    await storeAlerts(tx, [target], { kind: 'friend_request', actorId: senderId });
+    await alertOfRequest(tx, targetId, senderId);
     return { requestId: id, status: 'pending', news: 'request' } as const;
   });
 }

@@ -1,66 +1,151 @@
-import { and, eq, gt } from 'drizzle-orm';
+import type { AlertChange, ImpactQuery } from '@nightlife/contract';
+import { kmBetween } from '@nightlife/contract/distance';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { groupBy, isEqual, memoize, uniq } from 'es-toolkit';
 import { isAnyOf, type Db } from '@/database/database';
-import { attendances, occurrences, users, type NightRow } from '@/database/schema';
-import { storeAlerts } from '@/features/alerts/store';
-import { occurrenceAt, type Schedule } from '@/features/nights/recurrence';
-import { canSee } from '@/features/nights/visibility';
+import { attendances, occurrences, users } from '@/database/schema';
+import { forgetAlertsOf, replaceAlerts, storeAlerts } from '@/features/alerts/store';
+import type { Night } from '@/features/nights/find-night';
+import { isHeld, occurrenceAt, type Occurrence } from '@/features/nights/series';
+import { admits } from '@/features/nights/visibility';
 import { HOUR_MS } from '@/foundation/time';
+import { recount, type Tally } from './tally';
 
-// What an edit does to the people who marked a night. The night's row must be locked.
+// What a change to a night does to the people who marked it. The night's row must be locked.
 
-export function unendedOccurrences(tx: Db, nightId: string) {
-  return tx
-    .select()
-    .from(occurrences)
-    .where(and(eq(occurrences.nightId, nightId), gt(occurrences.endAt, new Date())))
-    .orderBy(occurrences.id)
-    .for('update');
-}
+const WORTH_TELLING = { ms: HOUR_MS, km: 0.25 };
 
-/** Each attendee once, with the earliest of these occurrences that they marked. */
-function attendeesOf(tx: Db, occurrenceIds: number[]) {
-  return tx
-    .selectDistinctOn([users.id], {
-      id: users.id,
-      universityId: users.universityId,
-      alerts: users.alerts,
-      occurrenceId: attendances.occurrenceId,
+const unendedOf = (night: Night) => and(eq(occurrences.nightId, night.id), gt(occurrences.endAt, new Date()));
+
+const lockTallies = (tx: Db, night: Night) =>
+  tx.select().from(occurrences).where(unendedOf(night)).orderBy(occurrences.id).for('update');
+
+/** A night's unended marks, earliest first. */
+function marksOf(db: Db, night: Night, which?: SQL) {
+  return db
+    .select({
+      person: { id: users.id, universityId: users.universityId },
+      occurrenceId: occurrences.id,
+      sequence: occurrences.sequence,
+      date: occurrences.date,
+      told: attendances.told,
     })
-    .from(attendances)
+    .from(occurrences)
+    .innerJoin(attendances, eq(attendances.occurrenceId, occurrences.id))
     .innerJoin(users, eq(users.id, attendances.userId))
-    .where(isAnyOf(attendances.occurrenceId, occurrenceIds))
-    .orderBy(users.id, attendances.endAt);
+    .where(and(unendedOf(night), which))
+    .orderBy(occurrences.sequence);
+}
+type Mark = Awaited<ReturnType<typeof marksOf>>[number];
+
+const theseMarks = (marks: Mark[]) => sql`(${attendances.occurrenceId}, ${attendances.userId}) in (select * from unnest(
+  ${sql.param(marks.map((mark) => mark.occurrenceId))}::int[], ${sql.param(marks.map((mark) => mark.person.id))}::uuid[]))`;
+
+/** Each person gets one alert, about the earliest of their dates. */
+const oneEach = <Some extends Mark>(night: Night, marks: Some[]) =>
+  Object.values(groupBy(marks, (mark) => mark.person.id)).map((own) => ({
+    own,
+    alert: { userId: own[0]!.person.id, nightId: night.id, sequence: own[0]!.sequence, laterDates: own.length - 1 },
+  }));
+
+// Thousands of attendees share a few dates.
+const occurrencesOf = (night: Night) => memoize((sequence: number) => occurrenceAt(night.series, sequence));
+
+async function tellOfCancellation(tx: Db, night: Night, marks: Mark[], changes: AlertChange[] = []) {
+  const occurrenceOf = occurrencesOf(night);
+  const alerts = oneEach(night, marks).map(({ alert }) => {
+    const { facts, localStart } = occurrenceOf(alert.sequence);
+    return { ...alert, changes, cancelled: { title: facts.title, localStart, timeZone: facts.venue.timeZone } };
+  });
+  await storeAlerts(tx, 'night_cancelled', alerts);
 }
 
-export async function cancelOccurrences(tx: Db, nightId: string, occurrenceIds: number[]) {
-  if (occurrenceIds.length === 0) return;
-  await storeAlerts(tx, await attendeesOf(tx, occurrenceIds), { kind: 'night_cancelled', nightId });
-  await tx.delete(occurrences).where(isAnyOf(occurrences.id, occurrenceIds));
+async function cancelTallies(tx: Db, night: Night, tallies: Tally[]) {
+  if (tallies.length === 0) return;
+  const these = isAnyOf(
+    occurrences.id,
+    tallies.map(({ id }) => id),
+  );
+  await forgetAlertsOf(
+    tx,
+    night.id,
+    tallies.map(({ sequence }) => sequence),
+  );
+  await tellOfCancellation(tx, night, await marksOf(tx, night, these));
+  await tx.delete(occurrences).where(these);
 }
 
-/** Moves marks with their occurrences, and cancels those that the series no longer has. */
-export async function followSchedule(tx: Db, night: NightRow, before: Schedule, after: Schedule) {
-  const cancelled: number[] = [];
-  const movedFar: number[] = [];
-  for (const { id, sequence } of await unendedOccurrences(tx, night.id)) {
-    if (sequence >= (after.count ?? Infinity)) {
-      cancelled.push(id);
-      continue;
-    }
-    const [was, is] = [occurrenceAt(before, sequence), occurrenceAt(after, sequence)];
+/** Ended occurrences keep their marks, which count towards levels. */
+export const cancelAllMarks = async (tx: Db, night: Night) => cancelTallies(tx, night, await lockTallies(tx, night));
+
+/** Cancels the marks of those whom the night does not admit. Their alert names it as `known` to them. */
+export async function cancelOutsiders(tx: Db, night: Night, known = night) {
+  await lockTallies(tx, night);
+  const lost = (await marksOf(tx, night)).filter(({ person }) => !admits(person, night));
+  if (lost.length === 0) return;
+  await tellOfCancellation(tx, known, lost, ['audience']);
+  await tx.delete(attendances).where(theseMarks(lost));
+  await recount(tx, uniq(lost.map((mark) => mark.occurrenceId)));
+}
+
+const whenAndWhere = ({ start, facts: { venue } }: Occurrence) => ({ start, lat: venue.lat!, lng: venue.lng! });
+
+/** Moves marks with their occurrences, cancels those that the edit leaves no place for, and tells who needs to know. */
+export async function followEdit(tx: Db, before: Night, after: Night) {
+  const tallies = await lockTallies(tx, before);
+  const isKept = ({ sequence }: Tally) => isHeld(after.series, sequence);
+  await cancelTallies(
+    tx,
+    before,
+    tallies.filter((tally) => !isKept(tally)),
+  );
+  if (!isEqual(before.universityIds, after.universityIds)) await cancelOutsiders(tx, after, before);
+
+  for (const { id, sequence } of tallies.filter(isKept)) {
+    const [was, is] = [occurrenceAt(before.series, sequence), occurrenceAt(after.series, sequence)];
     if (is.end !== was.end || is.date !== was.date)
       await tx
         .update(occurrences)
         .set({ date: is.date, endAt: new Date(is.end) })
         .where(eq(occurrences.id, id));
-    if (Math.abs(is.start - was.start) > HOUR_MS) movedFar.push(id);
+    if (!isEqual(whenAndWhere(was), whenAndWhere(is)))
+      await tx
+        .update(attendances)
+        .set({ told: whenAndWhere(was) })
+        .where(and(eq(attendances.occurrenceId, id), isNull(attendances.told)));
   }
-  await cancelOccurrences(tx, night.id, cancelled);
-  if (movedFar.length === 0) return;
+  if (after.status === 'published') await tellOfChanges(tx, after);
+}
 
-  const told = (await attendeesOf(tx, movedFar)).filter((attendee) => canSee(attendee, night));
-  for (const occurrenceId of movedFar) {
-    const attendees = told.filter((attendee) => attendee.occurrenceId === occurrenceId);
-    await storeAlerts(tx, attendees, { kind: 'night_changed', nightId: night.id, occurrenceId });
-  }
+/** Alerts those whose occurrence is now far from what they marked or were last told. */
+export async function tellOfChanges(tx: Db, night: Night) {
+  const occurrenceOf = occurrencesOf(night);
+  const misled = (await marksOf(tx, night, isNotNull(attendances.told))).flatMap((mark) => {
+    const is = whenAndWhere(occurrenceOf(mark.sequence));
+    const changes: AlertChange[] = [];
+    if (Math.abs(is.start - mark.told!.start) > WORTH_TELLING.ms) changes.push('time');
+    if (kmBetween(is, mark.told!) > WORTH_TELLING.km) changes.push('venue');
+    return changes.length > 0 ? [{ ...mark, changes }] : [];
+  });
+  if (misled.length === 0) return;
+
+  const alerts = oneEach(night, misled).map(({ alert, own }) => ({
+    ...alert,
+    changes: uniq(own.flatMap((mark) => mark.changes)),
+  }));
+  await replaceAlerts(tx, 'night_changed', night.id, alerts);
+  await tx.update(attendances).set({ told: null }).where(theseMarks(misled));
+}
+
+/** An alert for each attendee, to be given its kind. */
+export const attendeeAlerts = async (tx: Db, night: Night) =>
+  oneEach(night, await marksOf(tx, night)).map(({ alert }) => alert);
+
+export async function impactOf(db: Db, night: Night, { universityIds = [], lastDate }: ImpactQuery) {
+  const marks = await marksOf(db, night);
+  const lost = marks.filter(
+    ({ person, date }) => !admits(person, { ...night, universityIds }) || date > (lastDate ?? date),
+  );
+  const peopleIn = (some: Mark[]) => new Set(some.map(({ person }) => person.id)).size;
+  return { attendees: peopleIn(marks), losing: peopleIn(lost) };
 }

@@ -42,11 +42,11 @@ test('a bodiless mark labelled as JSON is taken', async () => {
   expect((await organizer.send('POST', `/nights/${id}/going`, '')).body.going).toBe(true);
 });
 
-test('you can remove your mark from a night that you no longer see, and learn nothing by it', async () => {
+test('you can remove your mark from a hidden night, and learn nothing by it', async () => {
   const [organizer, student] = [await site.organizer(), await site.member()];
   const night = await organizer.publish();
   await Promise.all([student.go(night), organizer.go(night)]);
-  await organizer.patch(`/nights/${night.id}`, { universityIds: [site.universities.UP] });
+  await (await site.moderator()).post(`/moderation/nights/${night.id}/hide`);
   expect(await student.delete(`/nights/${night.id}/going`)).toEqual({
     going: false,
     goingCount: 0,
@@ -78,6 +78,7 @@ test('random marks, friendships and university changes agree with a naive model'
     },
     async enrol(who, choice) {
       await people[who].patch('/me', { universityId: (model[who].university = universities[choice]) });
+      if (!sees(who, 2)) model[who].marks.delete(2);
     },
     async befriend(who, _, other) {
       if (!model[who].friends.has(other)) await people[who].befriend(people[other]);

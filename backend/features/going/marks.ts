@@ -3,10 +3,11 @@ import { transact, type Db } from '@/database/database';
 import { lockUser } from '@/database/locks';
 import { attendances, nights, occurrences } from '@/database/schema';
 import { storeAlerts } from '@/features/alerts/store';
-import { findOccurrence, isOpen, type Occurrence } from '@/features/nights/recurrence';
+import { lockNights } from '@/features/nights/find-night';
+import { defaultOccurrence, isOpen, occurrenceOn, type Occurrence } from '@/features/nights/series';
 import { canSee } from '@/features/nights/visibility';
 import { friendsOf } from '@/features/people/circle';
-import { notFound, Problem } from '@/foundation/problem';
+import { found, notFound, Problem } from '@/foundation/problem';
 import { countPerson, countsFor, findTally, type Tally } from './tally';
 
 export interface MarkRequest {
@@ -21,10 +22,14 @@ export function setMark(db: Db, { userId, nightId, occurrenceDate, going }: Mark
   return transact(db, async (tx) => {
     const user = await lockUser(tx, userId);
     // Keeps an edit from moving or cancelling the occurrence meanwhile.
-    const [night] = await tx.select().from(nights).where(eq(nights.id, nightId)).for('key share');
+    const [night] = await lockNights(tx, eq(nights.id, nightId), 'key share');
+    if (!night || night.status === 'draft') throw notFound('night');
     const now = Date.now();
-    const occurrence = night?.schedule && findOccurrence(night.schedule, occurrenceDate, now);
-    if (!night?.schedule || !occurrence) throw notFound('night');
+    const { series } = night;
+    const occurrence = found(
+      occurrenceDate ? occurrenceOn(series, occurrenceDate) : defaultOccurrence(series, now),
+      'night',
+    );
 
     let tally = await findTally(tx, nightId, occurrence.sequence);
     const ownMark = and(eq(attendances.occurrenceId, tally?.id ?? -1), eq(attendances.userId, userId));
@@ -32,7 +37,7 @@ export function setMark(db: Db, { userId, nightId, occurrenceDate, going }: Mark
     const visible = canSee(user, night);
     const ended = occurrence.end <= now;
     const leavingOwnMark = marked && !going && !ended;
-    if (!leavingOwnMark && !(visible && isOpen(night.schedule, occurrence, now))) throw notFound('night');
+    if (!leavingOwnMark && !(visible && (tally || isOpen(series, occurrence, now)))) throw notFound('night');
     if (ended) throw new Problem('night_ended', 'This night has ended, so its marks are locked.');
     if (marked === going) return { state: { going, ...countsFor(user, tally) } };
 
@@ -40,7 +45,12 @@ export function setMark(db: Db, { userId, nightId, occurrenceDate, going }: Mark
     const friends = (await friendsOf(tx, userId)).filter((friend) => canSee(friend, night));
     if (going) {
       await tx.insert(attendances).values({ occurrenceId, userId, endAt });
-      await storeAlerts(tx, friends, { kind: 'friend_going', nightId, occurrenceId, actorId: userId });
+      const alert = { nightId, sequence: occurrence.sequence, actorId: userId };
+      await storeAlerts(
+        tx,
+        'friend_going',
+        friends.map(({ id }) => ({ userId: id, ...alert })),
+      );
     } else {
       await tx.delete(attendances).where(ownMark);
     }

@@ -1,6 +1,8 @@
 import type { AlertDispatcher } from '@/features/alerts/dispatcher';
 import type { Call, Services, SomeHandlers } from '@/features/routing';
+import { whole } from '@/foundation/paging';
 import { setMark } from './marks';
+import { listLostMarks } from './university-change';
 
 export function goingRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   const mark =
@@ -15,5 +17,10 @@ export function goingRoutes({ db, events, alerts }: Services & { alerts: AlertDi
       return state;
     };
 
-  return { markGoing: mark(true), unmarkGoing: mark(false) } satisfies SomeHandlers;
+  return {
+    markGoing: mark(true),
+    unmarkGoing: mark(false),
+    listLostMarks: async ({ viewer, query }) =>
+      whole(await listLostMarks(db, { id: viewer.id, universityId: query.universityId ?? null })),
+  } satisfies SomeHandlers;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQLWrapper } from 'drizzle-orm';
 import { isAnyOf, type Db } from '@/database/database';
 import { parameter } from '@/database/prepared';
 import { occurrences, users, type OccurrenceRow } from '@/database/schema';
@@ -12,6 +12,10 @@ export function countsFor({ universityId }: { universityId: string | null }, tal
     universityCount: universityId === null ? null : (tally?.universityCounts[universityId] ?? 0),
   };
 }
+
+/** For the row of `occurrences` that is in scope. */
+export const isMarkedBy = (userId: string | SQLWrapper) =>
+  sql<boolean>`exists (select from attendances mark where mark.occurrence_id = occurrences.id and mark.user_id = ${userId})`;
 
 export async function findTally(db: Db, nightId: string, sequence: number): Promise<Tally | undefined> {
   const [tally] = await db
@@ -55,6 +59,20 @@ export async function countPerson(
     })
     .where(isAnyOf(occurrences.id, occurrenceIds))
     .returning();
+}
+
+/** Counts locked occurrences afresh, after many marks were removed at once. */
+export async function recount(tx: Db, occurrenceIds: number[]) {
+  const marks = sql`attendances mark join users on users.id = mark.user_id where mark.occurrence_id = occurrences.id`;
+  await tx
+    .update(occurrences)
+    .set({
+      goingCount: sql`(select count(*) from ${marks})`,
+      universityCounts: sql`(select coalesce(jsonb_object_agg(university_id, going), '{}') from (
+        select university_id, count(*) as going from ${marks} and university_id is not null group by 1) counted)`,
+      revision: sql`${occurrences.revision} + 1`,
+    })
+    .where(isAnyOf(occurrences.id, occurrenceIds));
 }
 
 /** Locks every occurrence that a person marked, in one order for everyone. */

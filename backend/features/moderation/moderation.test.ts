@@ -4,7 +4,7 @@ import { useSite } from '@/testing/test-site';
 
 const site = useSite();
 
-test('three people hide a night; restoring keeps its marks, resolves its reports and alerts no one', async () => {
+test('three people hide a night; restoring keeps its marks, resolves its reports and tells its attendees and organizer', async () => {
   const [organizer, moderator, people] = [await site.organizer(), await site.moderator(), await site.members(3)];
   const night = await organizer.publish();
   const report = (person) => person.post(`/nights/${night.id}/report`, { reason: 'Not real' });
@@ -15,6 +15,7 @@ test('three people hide a night; restoring keeps its marks, resolves its reports
 
   await report(people[2]);
   expect(await listed()).toEqual([]);
+  for (const person of [people[0], organizer]) expect(await person.alertKinds()).toEqual(['night_hidden']);
   expect(await organizer.list('/me/nights')).toMatchObject([{ status: 'hidden' }]);
   expect((await organizer.send('PATCH', `/nights/${night.id}`, { status: 'published' })).error.code).toBe(
     'night_hidden',
@@ -28,7 +29,8 @@ test('three people hide a night; restoring keeps its marks, resolves its reports
   await moderator.post(`/moderation/nights/${night.id}/restore`);
   for (const person of people) await report(person);
   expect(await listed()).toMatchObject([{ going: true }]);
-  expect([await moderator.list('/moderation/reports'), await people[0].alertKinds()]).toEqual([[], []]);
+  expect(await moderator.list('/moderation/reports')).toEqual([]);
+  for (const person of [people[0], organizer]) expect(await person.alertKinds()).toEqual(['night_restored']);
 });
 
 test('a reason has at most 300 characters', async () => {

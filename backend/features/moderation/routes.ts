@@ -1,28 +1,20 @@
 import { id } from '@nightlife/contract';
 import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { transact, type Db } from '@/database/database';
+import { isAnyOf, transact } from '@/database/database';
 import { lockUser } from '@/database/locks';
-import { nights, reports, type NightRow } from '@/database/schema';
-import { lockNight } from '@/features/nights/find-night';
+import { nights, reports } from '@/database/schema';
+import { findNights, lockNight } from '@/features/nights/find-night';
+import { defaultOccurrence } from '@/features/nights/series';
 import { canSee } from '@/features/nights/visibility';
 import type { Call, Services, SomeHandlers } from '@/features/routing';
-import { reviseNights } from '@/features/today/revisions';
 import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
 import { notFound, Problem } from '@/foundation/problem';
+import { setStatus } from './hiding';
 
 const REPORTS_THAT_HIDE = 3;
 const queueCursor = z.tuple([z.boolean(), cursorInstant, id]);
 const isOpen = eq(reports.status, 'open');
-
-async function setStatus(tx: Db, night: NightRow, status: 'published' | 'hidden') {
-  if (night.status === status) return;
-  await tx
-    .update(nights)
-    .set({ status, hiddenAt: status === 'hidden' ? new Date() : null })
-    .where(eq(nights.id, night.id));
-  await reviseNights(tx, eq(nights.id, night.id));
-}
 
 export function moderationRoutes({ db }: Services) {
   const decide =
@@ -58,7 +50,7 @@ export function moderationRoutes({ db }: Services) {
     async listReports({ query: { cursor, limit } }) {
       const after = decodeCursor(cursor, queueCursor);
       const rows = await db
-        .select({ report: reports, nightTitle: nights.title, nightStatus: nights.status })
+        .select({ report: reports, nightStatus: nights.status })
         .from(reports)
         .innerJoin(nights, eq(nights.id, reports.nightId))
         .where(
@@ -75,7 +67,22 @@ export function moderationRoutes({ db }: Services) {
         report.createdAt,
         report.id,
       ]);
-      return { items: items.map(({ report, ...night }) => ({ ...report, ...night })), nextCursor };
+      const reported = await findNights(
+        db,
+        isAnyOf(
+          nights.id,
+          items.map(({ report }) => report.nightId),
+        ),
+      );
+      const titles = new Map(reported.map(({ id, series }) => [id, defaultOccurrence(series, Date.now()).facts.title]));
+      return {
+        items: items.map(({ report, nightStatus }) => ({
+          ...report,
+          nightStatus,
+          nightTitle: titles.get(report.nightId) ?? '',
+        })),
+        nextCursor,
+      };
     },
   } satisfies SomeHandlers;
 }

@@ -1,34 +1,56 @@
-import type { NightRow } from '@/database/schema';
+import type { CardFacts } from '@nightlife/contract';
 import { posterUrl } from '@/features/posters/urls';
-import type { Occurrence } from './recurrence';
+import type { Night } from './find-night';
+import { defaultOccurrence, isWeekly, occurrenceAt, regularFacts, weekdayAfter, type Occurrence } from './series';
 
-export type Described = Pick<
-  NightRow,
-  'id' | 'title' | 'type' | 'posterId' | 'venueName' | 'address' | 'lat' | 'lng' | 'cityId' | 'weekly' | 'status'
->;
+type Described = Pick<Night, 'id' | 'series'>;
+
+/** The occurrence that a night shows by default. A draft shows the start that it was given, if any. */
+export function shownOccurrence({ series, status }: Night, now = Date.now()): Occurrence | undefined {
+  if (status !== 'draft') return defaultOccurrence(series, now);
+  return regularFacts(series, 0).times.start ? occurrenceAt(series, 0) : undefined;
+}
+
+export const shownFacts = ({ series }: Described, occurrence: Occurrence | undefined) =>
+  occurrence?.facts ?? regularFacts(series, 0);
 
 /** What is the same for every viewer of an occurrence. A draft may have none yet. */
-export function describeNight(night: Described, occurrence: Occurrence | undefined) {
-  const { id, title, type, posterId, venueName, address, lat, lng, cityId, weekly, status } = night;
+function describe(night: Described, occurrence: Occurrence | undefined) {
+  const { title, type, posterId, venue } = shownFacts(night, occurrence);
+  const sequence = occurrence?.sequence ?? 0;
   return {
-    id,
+    id: night.id,
+    occurrenceDate: occurrence?.date ?? null,
+    sequence,
     title,
     type,
-    venueName,
-    address,
-    lat,
-    lng,
-    cityId,
-    weekly,
-    status,
-    posterUrl: posterId && posterUrl(posterId, 'poster.jpg'),
     thumbnailUrl: posterId && posterUrl(posterId, 'thumbnail.jpg'),
-    occurrenceDate: occurrence?.date ?? null,
+    venueName: venue.name,
+    lat: venue.lat,
+    lng: venue.lng,
+    cityId: venue.cityId,
     startAt: occurrence ? new Date(occurrence.start).toISOString() : null,
     endAt: occurrence ? new Date(occurrence.end).toISOString() : null,
     localStart: occurrence?.localStart ?? null,
     localEnd: occurrence?.localEnd ?? null,
-    timeZone: occurrence?.timeZone ?? 'Europe/Lisbon',
+    timeZone: venue.timeZone,
+    weekly: isWeekly(night.series),
+    weeklyOn: weekdayAfter(night.series, sequence),
+  } satisfies { [Name in keyof CardFacts]: CardFacts[Name] | null };
+}
+
+/** For a night that was published, and so lacks nothing. */
+export const describeCard = (night: Described, occurrence: Occurrence) => describe(night, occurrence) as CardFacts;
+
+export function describeNight(night: Night, occurrence: Occurrence | undefined) {
+  const { posterId, venue } = shownFacts(night, occurrence);
+  const described = describe(night, occurrence);
+  return {
+    ...described,
+    localEnd: described.localEnd ?? night.draftEnd?.slice(0, 16) ?? null,
+    status: night.status,
+    address: venue.address,
+    posterUrl: posterId && posterUrl(posterId, 'poster.jpg'),
   };
 }
 

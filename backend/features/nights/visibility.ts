@@ -13,11 +13,13 @@ export interface Onlooker {
   universityId: string | null;
 }
 
-export function canSee(viewer: Onlooker, night: Audience): boolean {
-  if (night.status !== 'published') return false;
+/** Whether a night is meant for someone, even while it is hidden. An unended mark lasts only as long as this holds. */
+export function admits(viewer: Onlooker, night: Omit<Audience, 'status'>): boolean {
   if (night.universityIds.length === 0 || night.organizerId === viewer.id) return true;
   return viewer.universityId !== null && night.universityIds.includes(viewer.universityId);
 }
+
+export const canSee = (viewer: Onlooker, night: Audience) => night.status === 'published' && admits(viewer, night);
 
 /** Detail also opens an organizer's own drafts and hidden nights, and to a moderator any reported night. */
 export function canOpen(viewer: Onlooker & { role: Role }, night: Audience & { reported: boolean }): boolean {

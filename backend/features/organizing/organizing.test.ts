@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { runUpkeep } from '@/server/upkeep';
 import { inHours, PONTA_DELGADA } from '@/testing/client';
 import { setClock, useSite } from '@/testing/test-site';
 
@@ -187,4 +188,70 @@ describe('edits', () => {
       await organizer.list('/me/nights'),
     ]).toEqual([404, [], []]);
   });
+});
+
+test('a draft keeps an end that has no start yet', async () => {
+  const organizer = await site.organizer();
+  const draft = await organizer.post('/nights', { title: 'Only an end', endAt: '2027-01-15T05:00' });
+  expect(draft).toMatchObject({ localStart: null, localEnd: '2027-01-15T05:00', hasEnd: true });
+  expect(await organizer.patch(`/nights/${draft.id}`, { startAt: '2027-01-14T21:00' })).toMatchObject({
+    localEnd: '2027-01-15T05:00',
+  });
+});
+
+test('a description is plain text of at most 500 characters', async () => {
+  const organizer = await site.organizer();
+  const { id, description } = await organizer.publish({ description: ' <b>Free</b>\r\nentry ' });
+  expect(description).toBe('<b>Free</b>\nentry');
+  expect((await organizer.send('PATCH', `/nights/${id}`, { description: 'x'.repeat(501) })).error.fields).toEqual({
+    description: 'too_long',
+  });
+  expect((await organizer.patch(`/nights/${id}`, { description: '' })).description).toBeNull();
+});
+
+test('an artist named only in drafts is seen by their organizers alone, until one is published', async () => {
+  const [organizer, rival] = [await site.organizer(), await site.organizer()];
+  const draft = await organizer.publish({ status: 'draft', lineup: [{ name: 'Surprise Guest' }, { name: 'Typo' }] });
+  const [guest] = draft.lineup;
+  for (const person of [rival, await site.member(), await site.moderator()]) {
+    expect(await person.list('/artists')).toEqual([]);
+    for (const call of ['GET ', 'GET /nights', 'POST /follow'].map((text) => text.split(' ')))
+      expect((await person.send(call[0], `/artists/${guest.id}${call[1]}`)).status).toBe(404);
+  }
+  expect(
+    (await rival.send('POST', '/nights', { title: 'Guess', lineup: [{ artistId: guest.id }] })).error.fields,
+  ).toEqual({ lineup: 'unknown' });
+  expect(await organizer.list('/artists?q=surprise')).toEqual([guest]);
+
+  await organizer.patch(`/nights/${draft.id}`, { status: 'published', lineup: [{ artistId: guest.id }] });
+  expect(await rival.list('/artists')).toEqual([guest]);
+  await runUpkeep(site.database);
+  expect(await site.rows('select name from artists')).toEqual([{ name: 'Surprise Guest' }]);
+});
+
+test('My Nights gives each group in date order', async () => {
+  const organizer = await site.organizer();
+  for (const [title, day, fields] of [
+    ['Later', 30],
+    ['Oldest', 14],
+    ['Weekly', 15, { weekly: true }],
+    ['Recent', 16],
+    ['Sooner', 21],
+    ['Undated', 20, { status: 'draft', startAt: null }],
+    ['Dated', 25, { status: 'draft' }],
+  ])
+    await organizer.publish({ title, startAt: `2027-01-${day}T22:00`, ...fields });
+  setClock('2027-01-18T12:00');
+  async function group(name, cursor) {
+    const page = await organizer.get(`/me/nights?group=${name}&limit=1${cursor ? `&cursor=${cursor}` : ''}`);
+    return [
+      ...page.items.map(({ title, hasPastDates }) => title + (hasPastDates ? '*' : '')),
+      ...(page.nextCursor ? await group(name, page.nextCursor) : []),
+    ];
+  }
+  expect([await group('drafts'), await group('upcoming'), await group('past')]).toEqual([
+    ['Dated', 'Undated'],
+    ['Sooner', 'Weekly*', 'Later'],
+    ['Recent', 'Oldest'],
+  ]);
 });

@@ -14,7 +14,7 @@ export const personFields = { id: users.id, displayName: sql<string>`${users.dis
 
 export function friendsOf(db: Db, userId: string) {
   return db
-    .select({ ...personFields, universityId: users.universityId, alerts: users.alerts })
+    .select({ ...personFields, universityId: users.universityId })
     .from(users)
     .where(sql`${users.id} = any(array${friendIdsOf(userId)})`);
 }

@@ -33,6 +33,6 @@ export async function requireOwnPoster(tx: Db, ownerId: string, url: string): Pr
 
 /** An upload has a day to be used in a night. */
 export async function removeUnusedPosters(db: Db) {
-  const unused = sql`not exists (select from nights where nights.poster_id = posters.id)`;
+  const unused = sql`not exists (select from night_facts where poster_id = posters.id)`;
   await db.delete(posters).where(and(lt(posters.createdAt, new Date(Date.now() - DAY_MS)), unused));
 }

@@ -6,7 +6,7 @@ import { batchLookups, prepareViewerQuery, type ViewerLookup } from '@/features/
 import { friendIdsOf } from '@/features/people/circle';
 import type { Viewer } from '@/features/routing';
 import type { Board } from './board';
-import { changesSince, type BoardChanges } from './revisions';
+import { changesSince, type BoardChanges } from './board-changes';
 
 export interface ListViewer extends Viewer {
   /** The unended occurrences that the viewer marked. */

@@ -1,20 +1,18 @@
 import { id, SECTIONS, type Page, type Pin, type PlaceQuery, type Today, type TodayQuery } from '@nightlife/contract';
 import { directionOf, nearestTo, type Direction } from '@nightlife/contract/distance';
-import { eq } from 'drizzle-orm';
 import { mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
-import { artists } from '@/database/schema';
+import { findArtist } from '@/features/artists/artist-fields';
 import { canSee } from '@/features/nights/visibility';
 import type { Handlers, Services } from '@/features/routing';
 import { encodeAscii, encodeList, encodeObject } from '@/foundation/encoded-json';
 import { decodeCursor, pageOf } from '@/foundation/paging';
-import { invalid, notFound, Problem } from '@/foundation/problem';
+import { invalid, Problem } from '@/foundation/problem';
 import type { Board } from './board';
-import type { BoardEntry } from './board-entry';
+import type { BoardEntry, ListedNight } from './board-entry';
 import { cardPageJson, createTallyRefresher } from './cards';
 import type { ListViewer } from './list-viewer';
 import { rank, rankKeyOf } from './ranking';
-import type { ListedNight } from './revisions';
 
 /** Routes served from the board. Their session query also brings what a list needs. */
 export const BOARD_ROUTES = ['readToday', 'listSection', 'listPins', 'listArtistNights'] as const;
@@ -27,16 +25,18 @@ type Place =
   { position: Direction; city?: undefined } | { position?: undefined; city: { id: string; direction: Direction } };
 
 /** "My university": limited to a set that includes it, or open and organized by someone there. */
-function isLinkedTo(universityId: string | null, { universityIds, organizerUniversityId }: ListedNight): boolean {
+function isLinkedTo(universityId: string | null, { universityIds, organizerId }: ListedNight, board: Board): boolean {
   if (universityId === null) return false;
-  return universityIds.length > 0 ? universityIds.includes(universityId) : organizerUniversityId === universityId;
+  return universityIds.length > 0
+    ? universityIds.includes(universityId)
+    : board.organizerUniversities.get(organizerId) === universityId;
 }
 
-function todayFilter(viewer: ListViewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
-  return ({ night }) =>
-    (!city || night.cityId === city.id) &&
-    (!type || type.includes(night.type!)) &&
-    (!myUniversity || isLinkedTo(viewer.universityId, night)) &&
+function todayFilter(board: Board, viewer: ListViewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
+  return ({ night, facts }) =>
+    (!city || facts.venue.cityId === city.id) &&
+    (!type || type.includes(facts.type!)) &&
+    (!myUniversity || isLinkedTo(viewer.universityId, night, board)) &&
     canSee(viewer, night);
 }
 
@@ -65,7 +65,7 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
       const place = placeOf(viewer, query);
       const page = rankedPage(
         board.arrange(Date.now())[query.scope],
-        todayFilter(viewer, query, place),
+        todayFilter(board, viewer, query, place),
         place.position,
         query,
       );
@@ -77,7 +77,7 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
       if (query.cursor)
         throw new Problem('invalid', 'cursor continues one section, at /nights.', { cursor: 'invalid' });
       const place = placeOf(viewer, query);
-      const wanted = todayFilter(viewer, query, place);
+      const wanted = todayFilter(board, viewer, query, place);
       const lists = board.arrange(Date.now());
       const pages = mapValues(pick(lists, SECTIONS), (list) => rankedPage(list, wanted, place.position, query));
       await refreshTallies(viewer, Object.values(pages));
@@ -98,10 +98,14 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
 
     async listArtistNights({ viewer, params, query }) {
       const place = placeOf(viewer, query);
-      const wanted: Wanted = ({ night }) => night.artistIds.includes(params.id) && canSee(viewer, night);
-      const page = rankedPage(board.arrange(Date.now()).next, wanted, place.position ?? place.city.direction, query);
-      if (page.items.length === 0 && (await db.$count(artists, eq(artists.id, params.id))) === 0)
-        throw notFound('artist');
+      const dates = board.earliestWith(({ lineup = [] }) => lineup.some(({ id }) => id === params.id));
+      const page = rankedPage(
+        dates,
+        ({ night }) => canSee(viewer, night),
+        place.position ?? place.city.direction,
+        query,
+      );
+      if (page.items.length === 0) await findArtist(db, viewer.id, params.id);
       await refreshTallies(viewer, [page]);
       return cardPageJson(viewer, page, !place.city);
     },

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
+import { eq, isNotNull, or } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
 import { lockUser } from '@/database/locks';
 import {
@@ -10,25 +10,22 @@ import {
   nights,
   notifications,
   reports,
+  revisions,
   users,
 } from '@/database/schema';
 import { endAllSessions } from '@/features/auth/sessions';
 import { removeUncreditedOccurrences } from '@/features/going/levels';
 import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
+import { lockNights } from '@/features/nights/find-night';
 import { cancelNight } from '@/features/organizing/cancel';
 import { friendsOf } from '@/features/people/circle';
-import { reviseEverything, reviseNights } from '@/features/today/revisions';
 
 /** Takes a person out of everything that others see, and cancels their nights. The purge removes the rest. */
 export function closeAccount(db: Db, userId: string) {
   return transact(db, async (tx) => {
     const user = await lockUser(tx, userId);
     const friends = await friendsOf(tx, userId);
-    const organized = await tx
-      .select()
-      .from(nights)
-      .where(and(eq(nights.organizerId, userId), ne(nights.status, 'deleted')))
-      .for('update');
+    const organized = await lockNights(tx, eq(nights.organizerId, userId));
 
     const tallies = await countPerson(tx, await lockMarkedOccurrences(tx, userId), user, -1);
     await tx.delete(attendances).where(eq(attendances.userId, userId));
@@ -42,7 +39,6 @@ export function closeAccount(db: Db, userId: string) {
     await tx.delete(accounts).where(eq(accounts.userId, userId));
     await endAllSessions(tx, userId);
     await tx.update(users).set({ deletionRequestedAt: new Date(), searchWords: null }).where(eq(users.id, userId));
-    if (organized.length > 0) await reviseNights(tx, eq(nights.organizerId, userId));
 
     return { nightIds: unendedNightIds(tallies), friendIds: friends.map(({ id }) => id) };
   });
@@ -57,7 +53,7 @@ async function purge(tx: Db, userId: string) {
   await removeUncreditedOccurrences(tx, userId);
   // An announcement's place among the followers may be this person's id. Starting over alerts nobody twice.
   await tx.update(artistAnnouncements).set({ afterUserId: null }).where(eq(artistAnnouncements.afterUserId, userId));
-  const removed = await tx.delete(nights).where(eq(nights.organizerId, userId)).returning({ id: nights.id });
+  await tx.delete(nights).where(eq(nights.organizerId, userId));
   await tx.delete(users).where(eq(users.id, userId));
-  if (removed.length > 0) await reviseEverything(tx);
+  await tx.delete(revisions).where(eq(revisions.id, userId));
 }

@@ -130,12 +130,16 @@ test('a deleted account is out of view at once, and out of every table after the
     leaver.username,
     'Leaving',
     'leaver-phone',
-    'Leaver night',
     'Leaver words',
-    own.id,
     own.posterUrl.split('/').at(-2),
   ]) {
     expect(left).not.toContain(trace);
   }
+  // All that stays of the night is what its attendees were told.
+  expect(left.match(/Leaver night/g)).toHaveLength(1);
+  expect(await friend.list('/notifications')).toMatchObject([
+    { nightId: null, nightTitle: 'Leaver night', localStart: own.localStart },
+  ]);
+  expect(await site.rows(`select from nights where id = '${own.id}'`)).toEqual([]);
   expect(await friend.list('/artists')).toMatchObject([{ name: 'Some Artist' }]);
 });

@@ -2,14 +2,13 @@ import { LIMITS, type Me, type ProfileChanges } from '@nightlife/contract';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
 import { lockUser } from '@/database/locks';
-import { cities, isOnboarded, nights, universities, users } from '@/database/schema';
+import { cities, isOnboarded, universities, users } from '@/database/schema';
 import { claimPushToken } from '@/features/alerts/push-tokens';
 import { requireCatalogRows } from '@/features/catalog/references';
 import { readLevel } from '@/features/going/levels';
-import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
+import { moveMarks } from '@/features/going/university-change';
 import { searchWordsFor } from '@/features/people/people-search';
 import type { Viewer } from '@/features/routing';
-import { reviseNights } from '@/features/today/revisions';
 import { invalid, noSession } from '@/foundation/problem';
 import { ageAt } from './age';
 
@@ -58,13 +57,6 @@ export function changeProfile(
       })
       .where(eq(users.id, user.id));
     if (pushToken !== undefined) await claimPushToken(tx, viewer, pushToken);
-    if (universityId === undefined || universityId === user.universityId) return [];
-
-    const marked = await lockMarkedOccurrences(tx, user.id);
-    await countPerson(tx, marked, user, -1);
-    const tallies = await countPerson(tx, marked, { ...user, universityId }, 1);
-    // "My university" lists open nights by their organizer's university.
-    if (user.role !== 'student') await reviseNights(tx, eq(nights.organizerId, user.id));
-    return unendedNightIds(tallies);
+    return universityId === undefined || universityId === user.universityId ? [] : moveMarks(tx, user, universityId);
   });
 }

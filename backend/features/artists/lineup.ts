@@ -1,0 +1,68 @@
+import type { NightChanges } from '@nightlife/contract';
+import { foldText } from '@nightlife/contract/search-text';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { isAnyOf, type Db } from '@/database/database';
+import { artists, nightArtists } from '@/database/schema';
+import { withSearchName } from '@/features/catalog/rows';
+import { invalid } from '@/foundation/problem';
+import { isKnownTo } from './artist-fields';
+
+/** The artists that a lineup names, each once. New ones are added, unlisted until a night with them is published. */
+export async function resolveLineup(tx: Db, organizerId: string, lineup: NonNullable<NightChanges['lineup']>) {
+  const named = lineup.flatMap((act) =>
+    'name' in act ? [withSearchName({ name: act.name, createdBy: organizerId, listed: false })] : [],
+  );
+  // In one order for everyone, since each new name waits for whoever else is adding it.
+  if (named.length > 0)
+    await tx
+      .insert(artists)
+      .values(sortBy(named, ['searchName']))
+      .onConflictDoNothing();
+
+  const givenIds = lineup.flatMap((act) => ('artistId' in act ? [act.artistId] : []));
+  const known = await tx
+    .select()
+    .from(artists)
+    .where(
+      or(
+        and(isAnyOf(artists.id, givenIds), isKnownTo(organizerId)),
+        isAnyOf(
+          artists.searchName,
+          named.map(({ searchName }) => searchName),
+        ),
+      ),
+    )
+    .for('key share');
+  const billed = lineup.map((act) => {
+    const artist = known.find(({ id, searchName }) =>
+      'name' in act ? searchName === foldText(act.name) : id === act.artistId,
+    );
+    if (!artist) throw invalid({ lineup: 'unknown' });
+    return { id: artist.id, name: artist.name };
+  });
+  return uniqBy(billed, ({ id }) => id);
+}
+
+/** Makes the artists of a published night known to everyone. */
+export async function listArtistsOf(tx: Db, nightId: string) {
+  const billed = tx.select({ id: nightArtists.artistId }).from(nightArtists).where(eq(nightArtists.nightId, nightId));
+  await tx
+    .update(artists)
+    .set({ listed: true })
+    .where(and(eq(artists.listed, false), inArray(artists.id, billed)));
+}
+
+/** Removes the names that were typed in a draft and taken out again. */
+export async function removeUnusedArtists(db: Db) {
+  const unused = db
+    .select({ id: artists.id })
+    .from(artists)
+    .where(
+      sql`not artists.listed
+      and not exists (select from night_artists where artist_id = artists.id)
+      and not exists (select from artist_follows where artist_id = artists.id)`,
+    )
+    .for('update', { skipLocked: true });
+  await db.delete(artists).where(inArray(artists.id, unused));
+}
