@@ -18,7 +18,7 @@ export const NIGHT_TYPES = [
 ] as const;
 export type NightType = (typeof NIGHT_TYPES)[number];
 
-export const SECTIONS = ['now', 'later', 'tonight', 'weekend'] as const;
+export const SECTIONS = ['now', 'later', 'tonight', 'weekend', 'upcoming'] as const;
 export type Section = (typeof SECTIONS)[number];
 
 export const NIGHT_STATUSES = ['draft', 'published', 'hidden', 'deleted'] as const;
@@ -67,6 +67,7 @@ export const LIMITS = {
   posterBytes: 10 * 1024 * 1024,
   page: { usual: 30, max: 100 },
   peopleQuery: 2,
+  friendsOnCard: 3,
   watchedNights: 200,
   nearbyKm: 50,
 } as const;

@@ -82,6 +82,7 @@ export const universities = pgTable('universities', {
   name: text().notNull(),
   searchName: text().notNull().unique(),
   shortName: text().notNull(),
+  aliases: text().array().notNull().default([]),
   cityId: uuid()
     .notNull()
     .references(() => cities.id),
@@ -178,6 +179,7 @@ export const artists = pgTable('artists', {
   id: generatedId(),
   name: text().notNull(),
   searchName: text().notNull().unique(),
+  searchLine: text().notNull().default(''),
   createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
   /** False while it has been named only in drafts. */
   listed: boolean().notNull().default(true),

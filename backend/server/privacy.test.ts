@@ -11,6 +11,7 @@ const table = Object.entries(endpoints).map(([name, endpoint]) => ({
   path: endpoint.route.split(' ')[1],
 }));
 const QUERY = new URLSearchParams({ ...COIMBRA, scope: 'tonight', q: 'secret' });
+const FRIENDS_ONLY = `${QUERY}&friendsGoing=true`;
 const BODY = { reason: 'Test', acceptTerms: true, title: 'Test night', name: 'Test name' };
 // These list people by name and say nothing of nights. The others would end the walk.
 const ABOUT_PEOPLE = ['searchPeople', 'readFriends'];
@@ -24,12 +25,14 @@ async function walk(viewer, ids) {
   const answers = [];
   for (const { name, method, path, body } of routes) {
     for (const id of path.includes(':') ? ids : [undefined]) {
-      const { status, text } = await viewer.send(
-        method,
-        `${path.replace(':date', '2027-01-13').replaceAll(/:\w+/g, id)}?${QUERY}`,
-        body && BODY,
-      );
-      answers.push({ name, id, status, text });
+      for (const query of ['readToday', 'listSection'].includes(name) ? [QUERY, FRIENDS_ONLY] : [QUERY]) {
+        const { status, text } = await viewer.send(
+          method,
+          `${path.replace(':date', '2027-01-13').replaceAll(/:\w+/g, id)}?${query}`,
+          body && BODY,
+        );
+        answers.push({ name, id, status, text });
+      }
     }
   }
   return answers;
@@ -72,9 +75,16 @@ test.each(Object.keys(RELATIONS))(
     await viewer.patch('/me', { pushToken: 'viewer' });
     const socket = await viewer.connect();
     await socket.watch(night);
+    await viewer.go(night, '2027-01-20');
+    await attendee.go(night, '2027-01-20');
     await attendee.go(night);
     await attendee.post(`/nights/${night.id}/report`, { reason: 'Test' });
-    await eventually(() => expect(socket.lastUpdate()?.count).toBe(1));
+    await eventually(() =>
+      expect(socket.heard).toContainEqual([
+        'going:update',
+        expect.objectContaining({ occurrenceDate: '2027-01-13', count: 1 }),
+      ]),
+    );
 
     const answers = await walk(viewer, [night.id, night.lineup[0].id]);
     expect(answers.filter(({ text }) => text.includes('"goingCount":1')).length).toBeGreaterThanOrEqual(4);

@@ -11,7 +11,14 @@ export const city = z.object({
 });
 export type City = z.infer<typeof city>;
 
-export const university = z.object({ id: z.string(), name: z.string(), shortName: z.string(), cityId: z.string() });
+export const university = z.object({
+  id: z.string(),
+  name: z.string(),
+  shortName: z.string(),
+  cityId: z.string(),
+  /** Its schools, their initials, and its English and former names. */
+  aliases: z.array(z.string()),
+});
 export type University = z.infer<typeof university>;
 
 export const artist = z.object({ id: z.string(), name: z.string(), following: z.boolean() });
@@ -28,6 +35,10 @@ export const universityInput = z.object({
   name: line({ min: 2, max: 120 }),
   shortName: line({ min: 1, max: 20 }),
   cityId: id,
+  aliases: z
+    .array(line({ min: 1, max: 200 }))
+    .max(200)
+    .optional(),
 });
 export type UniversityInput = z.infer<typeof universityInput>;
 

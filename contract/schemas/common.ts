@@ -1,28 +1,36 @@
 import { z } from 'zod';
 import { LIMITS } from '../vocabulary';
 
-// Also refuses lone surrogates, which PostgreSQL cannot store, and the marks that reverse the text around them.
-const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u;
-const printable = z.string().refine((text) => !UNPRINTABLE.test(text), 'control_characters');
-const tidy = (text: string) => text.normalize().replace(/\s+/g, ' ').trim();
+// Also lone surrogates, which PostgreSQL cannot store.
+const UNPRINTABLE = /[^\P{Cc}\n]|\p{Cs}/u;
+const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+// Direction marks would reverse the text around a name. The others come along when text is copied.
+const STRAY_MARKS = /[\p{Bidi_Control}\u200b\u2060\ufeff]/gu;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
 
-/** One line of a person's text, stored without extra spaces. */
-export const line = ({ min, max }: { min: number; max: number }) => printable.overwrite(tidy).min(min).max(max);
+/** Text as it was meant. Without a visible character it is empty. */
+function tidy(text: string): string {
+  const clean = text.replace(STRAY_MARKS, '').replace(LINE_BREAK, '\n').replaceAll('\t', ' ').normalize().trim();
+  return VISIBLE.test(clean) ? clean : '';
+}
+
+const typedText =
+  (clean: (text: string) => string) =>
+  ({ min, max }: { min: number; max: number }) =>
+    z
+      .string()
+      .overwrite(clean)
+      .refine((text) => !UNPRINTABLE.test(text), 'control_characters')
+      .min(min)
+      .max(max);
+
+/** One line of a person's text, stored without extra spaces. A pasted line break is a space. */
+export const line = typedText((text) => tidy(text).replace(/\s+/g, ' '));
 
 /** Text that may hold line breaks. */
-export const paragraph = ({ min, max }: { min: number; max: number }) =>
-  z
-    .string()
-    .refine((text) => !UNPRINTABLE.test(text.replace(/[\t\r\n]/g, '')), 'control_characters')
-    .overwrite((text) => text.normalize().replace(/\r\n?/g, '\n').trim())
-    .min(min)
-    .max(max);
+export const paragraph = typedText(tidy);
 
-export const searchText = z
-  .string()
-  .overwrite(tidy)
-  .max(200)
-  .refine((text) => !UNPRINTABLE.test(text), 'control_characters');
+export const searchText = line({ min: 0, max: 200 });
 
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });

@@ -11,6 +11,7 @@ import {
   queryFlag,
   queryInteger,
   queryList,
+  searchText,
 } from './common';
 
 /** The part of a card that is the same for every viewer. */
@@ -48,6 +49,8 @@ export const card = cardFacts.extend({
   ...goingState.shape,
   distanceKm: z.number().nullable(),
   friendCount: z.number(),
+  /** Up to three of the friends who are going. */
+  friendIds: z.array(z.string()),
 });
 export type Card = z.infer<typeof card>;
 
@@ -57,7 +60,11 @@ export const today = z.object({
   later: cardList,
   tonight: cardList,
   weekend: cardList,
+  upcoming: cardList,
+  /** The city that was asked for, or the one that the position is in. */
   nearestCityId: z.string().nullable(),
+  /** The server's time, and how many minutes each zone is ahead of UTC at it. */
+  clock: z.object({ now: z.string(), utcOffsets: z.record(z.enum(TIME_ZONES), z.number()) }),
 });
 export type Today = z.infer<typeof today>;
 
@@ -143,6 +150,7 @@ const placeFields = { ...positionFields, cityId: id.optional(), ...pageFields };
 const filterFields = {
   type: queryList(z.enum(NIGHT_TYPES)).optional(),
   myUniversity: queryFlag.optional(),
+  friendsGoing: queryFlag.optional(),
 };
 
 export const placeQuery = z.object(placeFields).superRefine(bothCoordinates);
@@ -150,6 +158,9 @@ export type PlaceQuery = z.infer<typeof placeQuery>;
 export const todayQuery = z.object({ ...placeFields, ...filterFields }).superRefine(bothCoordinates);
 export type TodayQuery = z.infer<typeof todayQuery>;
 export const sectionQuery = todayQuery.safeExtend({ scope: z.enum(SECTIONS) });
+
+export const searchQuery = placeQuery.safeExtend({ q: searchText.min(1) });
+export const goingQuery = z.object({ ...positionFields, ...pageFields }).superRefine(bothCoordinates);
 
 export const occurrenceQuery = z.object({ occurrenceDate: calendarDate.optional() });
 export const detailQuery = occurrenceQuery

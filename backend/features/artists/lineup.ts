@@ -4,14 +4,14 @@ import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { isAnyOf, type Db } from '@/database/database';
 import { artists, nightArtists } from '@/database/schema';
-import { withSearchName } from '@/features/catalog/rows';
+import { artistRow } from '@/features/catalog/rows';
 import { invalid } from '@/foundation/problem';
 import { isKnownTo } from './artist-fields';
 
 /** The artists that a lineup names, each once. New ones are added, unlisted until a night with them is published. */
 export async function resolveLineup(tx: Db, organizerId: string, lineup: NonNullable<NightChanges['lineup']>) {
   const named = lineup.flatMap((act) =>
-    'name' in act ? [withSearchName({ name: act.name, createdBy: organizerId, listed: false })] : [],
+    'name' in act ? [{ ...artistRow(act.name), createdBy: organizerId, listed: false }] : [],
   );
   // In one order for everyone, since each new name waits for whoever else is adding it.
   if (named.length > 0)

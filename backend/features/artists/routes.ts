@@ -1,5 +1,4 @@
-import { searchText } from '@nightlife/contract';
-import { foldText } from '@nightlife/contract/search-text';
+import { queryWords } from '@nightlife/contract/search-text';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { artistFollows, artists } from '@/database/schema';
@@ -7,15 +6,13 @@ import type { Services, SomeHandlers } from '@/features/routing';
 import { decodeCursor, pageOf } from '@/foundation/paging';
 import { artistFields, findArtist, isFollowedBy, isKnownTo } from './artist-fields';
 
-const nameCursor = z.tuple([searchText]);
+const nameCursor = z.tuple([z.string().regex(/^[^\0]*$/)]);
 
 export function artistRoutes({ db }: Services) {
   return {
     async listArtists({ viewer, query: { q = '', following, cursor, limit } }) {
       const after = decodeCursor(cursor, nameCursor);
-      const words = foldText(q)
-        .split(' ')
-        .map((word) => sql`strpos(${artists.searchName}, ${word}) > 0`);
+      const words = queryWords(q).map((word) => sql`strpos(${artists.searchLine}, ${word}) > 0`);
       const rows = await db
         .select({ ...artistFields(viewer.id), searchName: artists.searchName })
         .from(artists)

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import { and, between, eq, gt, sql } from 'drizzle-orm';
-import type { SelectedFields } from 'drizzle-orm/pg-core';
+import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { parameter } from '@/database/prepared';
 import { isOnboarded, sessions, users } from '@/database/schema';
@@ -24,7 +23,7 @@ const viewerFields = {
 };
 
 /** One statement that finds the viewers of many sessions, with any `extra` fields, and records the sessions' use. */
-export function prepareViewerQuery<Extra extends object>(db: Db, name: string, extra: SelectedFields) {
+export function prepareViewerQuery<Extra extends Record<string, SQL>>(db: Db, name: string, extra: Extra) {
   const asked = sql`${sessions.tokenHash} = any(${parameter('hashes', 'text[]')})`;
   const expiry = parameter('expiry', 'timestamptz');
   const touch = db
@@ -34,7 +33,7 @@ export function prepareViewerQuery<Extra extends object>(db: Db, name: string, e
     .returning({ tokenHash: sessions.tokenHash });
   const query = db
     .with(db.$with('touched').as(touch))
-    .select({ ...viewerFields, ...extra })
+    .select({ ...viewerFields, ...(extra as Record<string, SQL>) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(asked, gt(sessions.lastUsedAt, expiry)))
@@ -43,7 +42,9 @@ export function prepareViewerQuery<Extra extends object>(db: Db, name: string, e
   return (hashes: readonly string[], values?: object) => {
     const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
     const times = { now: ago(0), expiry: ago(SESSION_MS), touchBefore: ago(TOUCH_AFTER_MS) };
-    return query.execute({ hashes, ...times, ...values }) as Promise<(Viewer & Extra)[]>;
+    return query.execute({ hashes, ...times, ...values }) as Promise<
+      (Viewer & { [Name in keyof Extra]: Extra[Name]['_']['type'] })[]
+    >;
   };
 }
 

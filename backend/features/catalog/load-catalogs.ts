@@ -1,3 +1,5 @@
+import { eq, or } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { transact, type Db } from '@/database/database';
 import { cities, siteState, universities } from '@/database/schema';
 import { readCsv } from '@/foundation/read-csv';
@@ -18,4 +20,14 @@ export function loadCatalogs(db: Db): Promise<void> {
     );
     await tx.insert(universities).values(universityRows);
   });
+}
+
+/** Gives the bundled universities their aliases, going by the name or the short name that they were loaded with. */
+export async function loadUniversityAliases(tx: Db) {
+  const aliases = groupBy(readCsv<'shortName' | 'alias'>('university-aliases.csv'), (row) => row.shortName);
+  for (const { name, shortName } of readCsv<'name' | 'shortName'>('universities.csv'))
+    await tx
+      .update(universities)
+      .set({ aliases: aliases[shortName]?.map(({ alias }) => alias) ?? [] })
+      .where(or(eq(universities.name, name), eq(universities.shortName, shortName)));
 }

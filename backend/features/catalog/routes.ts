@@ -6,7 +6,7 @@ import { isBrokenReference, isDuplicate } from '@/foundation/failures';
 import { whole } from '@/foundation/paging';
 import { found, Problem } from '@/foundation/problem';
 import { requireCatalogRows } from './references';
-import { cityRow, withSearchName } from './rows';
+import { artistRow, cityRow, withSearchName } from './rows';
 
 const nameTaken = () => new Problem('name_taken', 'name is already in the catalog.', { name: 'invalid' });
 const inUse = () => new Problem('in_use', 'This is in use by people or nights.');
@@ -68,11 +68,11 @@ export function catalogRoutes({ db }: Services) {
       edit(async (tx) => {
         const [artist] = await tx
           .insert(artists)
-          .values(withSearchName({ ...body, createdBy: viewer.id }))
+          .values({ ...artistRow(body.name), createdBy: viewer.id })
           // A name that is only in a draft is not in the catalog yet.
           .onConflictDoUpdate({
             target: artists.searchName,
-            set: { ...body, listed: true },
+            set: { ...artistRow(body.name), listed: true },
             setWhere: eq(artists.listed, false),
           })
           .returning();
@@ -82,7 +82,7 @@ export function catalogRoutes({ db }: Services) {
     updateArtist: ({ params, body }) =>
       edit(async (tx) =>
         found(
-          (await tx.update(artists).set(withSearchName(body)).where(eq(artists.id, params.id)).returning())[0],
+          (await tx.update(artists).set(artistRow(body.name)).where(eq(artists.id, params.id)).returning())[0],
           'artist',
         ),
       ),

@@ -14,7 +14,7 @@ import {
   occurrencesAfter,
   type Occurrence,
 } from '@/features/nights/series';
-import { byName } from '@/features/people/circle';
+import { byName, firstFriendIds } from '@/features/people/circle';
 import type { Call, Viewer } from '@/features/routing';
 import { found, notFound } from '@/foundation/problem';
 import { prepareDetailQuery } from './detail-query';
@@ -80,6 +80,7 @@ export function createDetailReader(db: Db) {
       distanceKm: measurable ? roundKm(kmBetween({ lat, lng }, { lat: venue.lat!, lng: venue.lng! })) : null,
       going,
       friendCount: friendsGoing.length,
+      friendIds: firstFriendIds(friendsGoing.map(({ id }) => id)),
       friendsGoing: friendsGoing.sort(byName),
       lineup: lineup.map((artist) => ({ ...artist, following: followedIds.includes(artist.id) })),
     };

@@ -1,4 +1,4 @@
-import { foldText } from '@nightlife/contract/search-text';
+import { queryWords, searchWords } from '@nightlife/contract/search-text';
 
 /** The address registry often leaves these out, so they never decide a match. */
 export const PARTICLES = new Set(['de', 'da', 'do', 'das', 'dos', 'e', 'a', 'o']);
@@ -43,7 +43,10 @@ const DOOR_WORDS = new Set([
   'portugal',
 ]);
 
-export const wordsIn = (text: string) => foldText(text.replace(/[ºª°]/g, ' ')).match(/[a-z0-9]+/g) ?? [];
+// Folded, the ordinal signs of "2.º" and "Sr.ª" would become letters.
+const withoutOrdinals = (text: string) => text.replace(/[ºª°]/g, ' ');
+
+export const wordsOfPlace = (name: string) => searchWords(withoutOrdinals(name));
 
 export interface QueryWord {
   text: string;
@@ -58,10 +61,8 @@ const MOST_WORDS = 16;
 
 export function readQuery(query: string): { words: QueryWord[]; postalArea?: number; postalCode?: number } {
   const [postal = '', area, round] = /\b(\d{4})(?:\s*[- ]\s*(\d{3}))?\b/.exec(query) ?? [];
-  const typed = wordsIn((round ? query.replace(postal, ' ') : query).replace(/\b(r\/c|s\/n)\b/gi, ' ')).slice(
-    0,
-    MOST_WORDS,
-  );
+  const rest = (round ? query.replace(postal, ' ') : query).replace(/\b(r\/c|s\/n)\b/gi, ' ');
+  const typed = queryWords(withoutOrdinals(rest)).slice(0, MOST_WORDS);
 
   const words = typed.flatMap((text, at): QueryWord[] => {
     const last = at === typed.length - 1;

@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { serialize } from 'node:v8';
 import { COMPILED_GAZETTEER } from '@/foundation/paths';
-import { PARTICLES, wordsIn } from './address-words';
+import { PARTICLES, wordsOfPlace } from './address-words';
 import type { Gazetteer } from './gazetteer';
 import { readGazetteerRows, type GazetteerRow } from './gazetteer-rows';
 
@@ -29,7 +29,7 @@ const vocabulary = new Map<string, number>();
 const phraseWords: number[] = [];
 const phraseStarts = [0];
 for (const phrase of phrases.keys()) {
-  for (const word of wordsIn(phrase)) if (!PARTICLES.has(word)) phraseWords.push(idIn(vocabulary, word));
+  for (const word of wordsOfPlace(phrase)) if (!PARTICLES.has(word)) phraseWords.push(idIn(vocabulary, word));
   phraseStarts.push(phraseWords.length);
 }
 

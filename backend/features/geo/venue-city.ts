@@ -4,11 +4,11 @@ import { invalid } from '@/foundation/problem';
 import { locate, type Whereabouts } from './borders';
 
 /** The catalog city whose municipality holds the point, else the nearest in the same time zone. */
-export function cityFor(
+export function cityFor<City extends Point & Whereabouts>(
   point: Point,
   { municipalityCode, timeZone }: Whereabouts,
-  cities: CityRow[],
-): CityRow | undefined {
+  cities: City[],
+): City | undefined {
   const holding = cities.filter((city) => city.municipalityCode === municipalityCode);
   const candidates = holding.length > 0 ? holding : cities.filter((city) => city.timeZone === timeZone);
   return nearestTo(

@@ -73,6 +73,10 @@ export const exceptionAt = (series: Series, sequence: number) =>
 export const isHeld = (series: Series, sequence: number) =>
   sequence < (series.count ?? Infinity) && !exceptionAt(series, sequence)?.cancelled;
 
+/** After this number, every date is a plain repeat of the last run. */
+export const lastSpecialSequence = ({ runs, exceptions }: Series) =>
+  Math.max(...[...runs, ...exceptions].map(({ sequence }) => sequence));
+
 /** The facts of a date, leaving out what was changed for it alone. Repeats follow the wall clock. */
 export function regularFacts({ runs }: Series, sequence: number): Facts {
   const { sequence: first, facts } = runs.findLast((run) => run.sequence <= sequence)!;

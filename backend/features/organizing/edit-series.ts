@@ -4,6 +4,7 @@ import {
   editableOccurrence,
   exceptionAt,
   isWeekly,
+  lastSpecialSequence,
   occurrenceAt,
   occurrenceOn,
   occurrencesBefore,
@@ -85,7 +86,7 @@ function touchedFacts(base: Facts, target: Occurrence, edit: Edit, now: number) 
 
 /** Refuses an edit from number `first` on that moves a date into the past, or out of its order. */
 function checkDates(before: Series, after: Series, first: number, now: number): Series {
-  const lastSpecial = Math.max(first, ...[...after.runs, ...after.exceptions].map(({ sequence }) => sequence));
+  const lastSpecial = Math.max(first, lastSpecialSequence(after));
   let previous = occurrencesBefore(after, first).next().value;
   for (const is of occurrencesFrom(after, first)) {
     const was = occurrenceAt(before, is.sequence);

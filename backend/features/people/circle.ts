@@ -1,4 +1,4 @@
-import type { Person } from '@nightlife/contract';
+import { LIMITS, type Person } from '@nightlife/contract';
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { users } from '@/database/schema';
@@ -29,6 +29,9 @@ export const friendsGoingTo = (viewerId: SQLWrapper, occurrenceId: SQLWrapper) =
   from ${friendIdsOf(viewerId)} friend, lateral (
     select users.id, users.display_name from attendances mark, users
     where mark.occurrence_id = ${occurrenceId} and mark.user_id = friend.id and users.id = mark.user_id offset 0) person)`;
+
+/** The friends that a card names. Sorted, so that they are the same ones from one call to the next. */
+export const firstFriendIds = (ids: string[]) => ids.sort().slice(0, LIMITS.friendsOnCard);
 
 export async function findPerson(db: Db, userId: string) {
   const [person] = await db.select(personFields).from(users).where(eq(users.id, userId));

@@ -1,4 +1,5 @@
-import { foldText } from '@nightlife/contract/search-text';
+import { LIMITS } from '@nightlife/contract';
+import { foldText, queryWords, searchWords } from '@nightlife/contract/search-text';
 import { and, ne, sql } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { isOnboarded, users } from '@/database/schema';
@@ -6,20 +7,26 @@ import { byName, personFields } from './circle';
 
 const MOST_PEOPLE = 20;
 
-const wordsOf = (text: string) =>
-  foldText(text)
-    .split(/[ .'’-]+/)
-    .filter(Boolean);
-
 /** What a person is found by: the words of their name, and their tag as `#ab12`. */
+export const wordsOfPerson = (displayName: string, tag: string) => [
+  ...searchWords(displayName),
+  `#${tag.toLowerCase()}`,
+];
+
 export const searchWordsFor = (displayName: string, tag: string) =>
-  sql`array_to_tsvector(${sql.param(wordsOf(`${displayName} #${tag}`))}::text[])`;
+  sql`array_to_tsvector(${sql.param(wordsOfPerson(displayName, tag))}::text[])`;
+
+const quoted = (word: string) => `'${word.replace(/['\\]/g, '\\$&')}'`;
 
 export async function searchPeople(db: Db, viewerId: string, query: string) {
-  const words = wordsOf(query).map((word) => `'${word.replaceAll('\\', '\\\\')}'`);
-  if (words.length === 0) return [];
-  const matching = (suffix: string) =>
-    sql`${users.searchWords} @@ ${words.map((word) => word + suffix).join(' & ')}::tsquery`;
+  const words = queryWords(query);
+  if (words.join('').length < LIMITS.peopleQuery) return [];
+  // Without its #, only a whole tag counts, or "an" would find everyone whose tag begins so.
+  const tagged = (word: string) => foldText(query).includes(`#${word}`);
+  const term = (word: string, prefix: string) =>
+    `(${quoted(word)}${prefix} | ${quoted(`#${word}`)}${tagged(word) ? prefix : ''})`;
+  const matching = (prefix: string) =>
+    sql`${users.searchWords} @@ ${words.map((word) => term(word, prefix)).join(' & ')}::tsquery`;
   const people = await db
     .select(personFields)
     .from(users)

@@ -1,57 +1,57 @@
 import { pin, type CardFacts, type Pin } from '@nightlife/contract';
 import { directionOf } from '@nightlife/contract/distance';
+import { searchLine } from '@nightlife/contract/search-text';
+import { readWallClock } from '@nightlife/contract/sections';
 import type { Tally } from '@/features/going/tally';
 import { describeCard } from '@/features/nights/describe';
-import { occurrencesAfter, type Occurrence, type Series } from '@/features/nights/series';
+import type { Occurrence, Series } from '@/features/nights/series';
 import type { Audience } from '@/features/nights/visibility';
 import { encodeJson, type EncodedJson } from '@/foundation/encoded-json';
-import { DAY_MS } from '@/foundation/time';
-import type { Rankable } from './ranking';
 
 export interface ListedNight extends Audience {
   id: string;
   series: Series;
 }
 
-/** An unended occurrence, ready to be ranked and sent. */
-export interface BoardEntry extends Rankable, Pick<Occurrence, 'sequence' | 'end' | 'facts'> {
-  night: ListedNight;
-  factsJson: EncodedJson<CardFacts>;
-  pinJson: EncodedJson<Pin>;
-  tally: Tally | undefined;
+/** An occurrence, ready to be ranked and sent. What only some lists need is made when one first asks. */
+export class BoardEntry {
+  readonly nightId;
+  readonly start;
+  readonly end;
+  readonly wallStart;
+  readonly facts;
+  readonly direction;
+  tally: Tally | undefined = undefined;
   /** On the monotonic clock: when the tally's query began, and when this server last heard that it changed. */
-  tallyReadAt: number;
-  tallyChangedAt: number;
-}
+  tallyReadAt = -Infinity;
+  tallyChangedAt = -Infinity;
+  #factsJson?: EncodedJson<CardFacts>;
+  #pinJson?: EncodedJson<Pin>;
+  #words?: string;
 
-// The end of the weekend is never further off.
-const SECTIONS_REACH_MS = 9 * DAY_MS;
-
-/** The next occurrence of a night, those that may reach a section before that one ends, and one more. */
-export function entriesFor(night: ListedNight, now: number): BoardEntry[] {
-  const entries: BoardEntry[] = [];
-  for (const occurrence of occurrencesAfter(night.series, now)) {
-    entries.push(entryFor(night, occurrence));
-    if (occurrence.start > entries[0]!.end + SECTIONS_REACH_MS) break;
+  constructor(
+    readonly night: ListedNight,
+    readonly occurrence: Occurrence,
+  ) {
+    const { start, end, localStart, facts } = occurrence;
+    this.nightId = night.id;
+    this.start = start;
+    this.end = end;
+    this.wallStart = readWallClock(localStart);
+    this.facts = facts;
+    this.direction = directionOf({ lat: facts.venue.lat!, lng: facts.venue.lng! });
   }
-  return entries;
-}
 
-export function entryFor(night: ListedNight, occurrence: Occurrence): BoardEntry {
-  const card = describeCard(night, occurrence);
-  const { sequence, start, end, facts } = occurrence;
-  return {
-    nightId: night.id,
-    night,
-    sequence,
-    start,
-    end,
-    facts,
-    direction: directionOf(card),
-    factsJson: encodeJson(card),
-    pinJson: encodeJson(pin.parse(card)),
-    tally: undefined,
-    tallyReadAt: -Infinity,
-    tallyChangedAt: -Infinity,
-  };
+  get factsJson() {
+    return (this.#factsJson ??= encodeJson(describeCard(this.night, this.occurrence)));
+  }
+
+  get pinJson() {
+    return (this.#pinJson ??= encodeJson(pin.parse(describeCard(this.night, this.occurrence) satisfies Pin)));
+  }
+
+  get words() {
+    const { title, venue, lineup } = this.facts;
+    return (this.#words ??= [title, venue.name!, ...lineup.map(({ name }) => name)].map(searchLine).join(''));
+  }
 }

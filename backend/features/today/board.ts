@@ -1,107 +1,118 @@
-import { TIME_ZONES, type Section } from '@nightlife/contract';
 import { directionOf, type Direction } from '@nightlife/contract/distance';
+import { searchLine } from '@nightlife/contract/search-text';
 import { sql } from 'drizzle-orm';
 import { only, type Db } from '@/database/database';
 import { siteState } from '@/database/schema';
 import { toNight } from '@/features/nights/find-night';
-import { isHeld, occurrenceAt, openOccurrences, type Facts } from '@/features/nights/series';
+import { isHeld, isOpen, lastSpecialSequence, occurrenceAt, occurrencesAfter } from '@/features/nights/series';
+import { DAY_MS, HOUR_MS } from '@/foundation/time';
 import { changesSince, defineBoardChanges, type BoardChanges } from './board-changes';
-import { entriesFor, entryFor, type BoardEntry, type ListedNight } from './board-entry';
-import { byStartThenId } from './ranking';
-import { sectionOf, windowsAt } from './sections';
+import { BoardEntry, type ListedNight } from './board-entry';
+import { Timeline } from './timeline';
 
-interface Posting {
-  night: ListedNight;
-  entries: BoardEntry[];
-}
+export type BoardCity = BoardChanges['cities'][number] & { direction: Direction; words: string };
 
-/** The lists at one moment, each by start and id. `next` holds every night's earliest unended occurrence. */
-export interface Arrangement extends Record<Section | 'next', BoardEntry[]> {
-  validUntil: number;
+// The end of the weekend is never further off, even by the next time that the board moves on.
+const SECTIONS_REACH_MS = 9 * DAY_MS;
+const CLOCK_SLACK_MS = 5000;
+const MOVE_ON_AFTER_MS = HOUR_MS;
+
+/** The open occurrences that may reach a section, one more for "Coming up", and all that differ from those. */
+function entriesFor(night: ListedNight, now: number, ready: readonly BoardEntry[] = []): BoardEntry[] {
+  const entries: BoardEntry[] = [];
+  const lastSpecial = lastSpecialSequence(night.series);
+  for (const occurrence of occurrencesAfter(night.series, now)) {
+    if (!isOpen(night.series, occurrence, now)) break;
+    const { sequence, start } = occurrence;
+    entries.push(ready.find((entry) => entry.occurrence.sequence === sequence) ?? new BoardEntry(night, occurrence));
+    if (start > now + SECTIONS_REACH_MS && sequence > lastSpecial) break;
+  }
+  return entries;
 }
 
 /** This server's copy of the published, unended nights. Every list request brings it up to date first. */
 export class Board {
-  revision = -1;
-  cities = new Map<string, BoardChanges['cities'][number] & { direction: Direction }>();
+  cities = new Map<string, BoardCity>();
   organizerUniversities = new Map<string, string | null>();
-  private postings = new Map<string, Posting>();
-  private arrangement?: Arrangement;
-  private arrangedAt = -Infinity;
+  private revision = -1;
+  private nights = new Map<string, ListedNight>();
+  private timeline = new Timeline();
+  private movedOnAt = -Infinity;
+  /** No night that ended before this is held. */
+  private forgottenUntil = -Infinity;
 
   static async load(db: Db): Promise<Board> {
     await defineBoardChanges(db);
     const board = new Board();
     const changes = changesSince(sql`-1`, sql`${new Date().toISOString()}`);
     board.apply(only(await db.select({ changes }).from(siteState)).changes);
-    board.arrange(Date.now());
     return board;
   }
 
+  /** The revision to ask for changes since. If the clock was set back, nights are missing and it needs everything. */
+  get knownRevision(): number {
+    return Date.now() < this.forgottenUntil ? -1 : this.revision;
+  }
+
   apply(changes: BoardChanges | null) {
-    if (!changes || changes.revision <= this.revision) return;
-    if (changes.everything) this.postings.clear();
-    if (changes.cities.length > 0)
-      this.cities = new Map(changes.cities.map((city) => [city.id, { ...city, direction: directionOf(city) }]));
-    for (const id of changes.changedIds) this.postings.delete(id);
+    if (!changes || changes.revision <= this.knownRevision || changes.revision < this.revision) return;
+    const now = Date.now();
+    if (changes.cities.length > 0) {
+      const cities = changes.cities.map((city) => ({
+        ...city,
+        direction: directionOf(city),
+        words: searchLine(city.name),
+      }));
+      this.cities = new Map(cities.map((city) => [city.id, city]));
+    }
+    if (changes.everything) this.nights.clear();
+    for (const id of changes.changedIds) this.nights.delete(id);
     for (const { organizerUniversityId, ...night } of changes.nights) {
-      this.postings.set(night.id, { night: toNight(night), entries: [] });
+      this.nights.set(night.id, toNight(night));
       this.organizerUniversities.set(night.organizerId, organizerUniversityId);
     }
     for (const { id, universityId } of changes.organizers) this.organizerUniversities.set(id, universityId);
-    this.revision = changes.revision;
-    if (changes.everything || changes.changedIds.length > 0) this.arrangement = undefined;
-  }
 
-  /** Sorts the nights into sections, again only when a night changes, starts or ends, or a day does. */
-  arrange(now: number): Arrangement {
-    const clockWentBack = now < this.arrangedAt;
-    if (this.arrangement && !clockWentBack && now < this.arrangement.validUntil) return this.arrangement;
-
-    const windows = new Map(TIME_ZONES.map((zone) => [zone, windowsAt(now, zone)]));
-    const lists: Record<Section | 'next', BoardEntry[]> = { now: [], later: [], tonight: [], weekend: [], next: [] };
-    let validUntil = Math.min(...[...windows.values()].map((day) => day.midnight));
-
-    for (const posting of this.postings.values()) {
-      if (clockWentBack || (posting.entries[0]?.end ?? now) <= now) posting.entries = entriesFor(posting.night, now);
-      if (posting.entries[0]) lists.next.push(posting.entries[0]);
-      else this.postings.delete(posting.night.id);
-
-      for (const entry of posting.entries) {
-        const section = sectionOf(entry, now, windows.get(entry.facts.venue.timeZone)!);
-        if (section) lists[section].push(entry);
-        if (entry.end > now) validUntil = Math.min(validUntil, entry.start > now ? entry.start : entry.end);
-      }
+    if (changes.everything) {
+      this.timeline = new Timeline();
+      this.forgottenUntil = -Infinity;
+      this.moveOn(now);
     }
-    for (const list of Object.values(lists)) list.sort(byStartThenId);
-    this.arrangedAt = now;
-    return (this.arrangement = { ...lists, validUntil });
+    for (const id of changes.changedIds)
+      this.timeline.replace(id, this.nights.has(id) ? entriesFor(this.nights.get(id)!, now) : []);
+    this.forgetUntil(now);
+    this.revision = changes.revision;
   }
 
-  /** One occurrence, which may be further off than those that are kept ready. */
+  timelineAt(now: number): Timeline {
+    if (now > this.movedOnAt + MOVE_ON_AFTER_MS) this.moveOn(now);
+    return this.timeline;
+  }
+
+  /** One occurrence, which may be further off than those on the timeline. */
   entryAt(nightId: string, sequence: number): BoardEntry | undefined {
-    const posting = this.postings.get(nightId);
-    if (!posting || !isHeld(posting.night.series, sequence)) return undefined;
-    const ready = posting.entries.find((entry) => entry.sequence === sequence);
-    return ready ?? entryFor(posting.night, occurrenceAt(posting.night.series, sequence));
-  }
-
-  /** For each night, its earliest unended occurrence that passes a test of the facts, by start and id. */
-  earliestWith(passes: (facts: Partial<Facts>) => boolean): BoardEntry[] {
-    const now = Date.now();
-    return this.arrange(now)
-      .next.flatMap((entry) => {
-        if (passes(entry.facts)) return [entry];
-        const { series, id } = entry.night;
-        if (![...series.runs, ...series.exceptions].some(({ facts }) => passes(facts))) return [];
-        const later = openOccurrences(series, now).find(({ facts }) => passes(facts));
-        return later ? [this.entryAt(id, later.sequence)!] : [];
-      })
-      .sort(byStartThenId);
+    const night = this.nights.get(nightId);
+    if (!night || !isHeld(night.series, sequence)) return undefined;
+    const ready = this.timeline.entriesOf(nightId).find((entry) => entry.occurrence.sequence === sequence);
+    return ready ?? new BoardEntry(night, occurrenceAt(night.series, sequence));
   }
 
   expireCounts(nightIds: string[]) {
     for (const nightId of nightIds)
-      for (const entry of this.postings.get(nightId)?.entries ?? []) entry.tallyChangedAt = performance.now();
+      for (const entry of this.timeline.entriesOf(nightId)) entry.tallyChangedAt = performance.now();
+  }
+
+  /** Drops what has ended, and adds the weekly nights' next dates. */
+  private moveOn(now: number) {
+    const entries = [...this.nights.values()].map((night) => entriesFor(night, now, this.timeline.entriesOf(night.id)));
+    this.timeline = new Timeline(entries);
+    for (const id of this.nights.keys()) if (this.timeline.entriesOf(id).length === 0) this.nights.delete(id);
+    this.movedOnAt = now;
+    this.forgetUntil(now);
+  }
+
+  // A clock is often set back by a moment, which is not worth loading everything again.
+  private forgetUntil(now: number) {
+    this.forgottenUntil = Math.max(this.forgottenUntil, now - CLOCK_SLACK_MS);
   }
 }

@@ -11,8 +11,8 @@ import { changesSince, type BoardChanges } from './board-changes';
 export interface ListViewer extends Viewer {
   /** The unended occurrences that the viewer marked. */
   ownMarks: number[];
-  /** The same for their friends: an occurrence appears once for each. */
-  friendMarks: number[];
+  /** The same for each friend who has any. */
+  friendMarks: [friendId: string, occurrenceIds: number[]][];
   /** Whether they changed a count so lately that a kept one might not show it. */
   justCounted: boolean;
 }
@@ -24,17 +24,20 @@ const BATCH_SIZE = 8;
 export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListViewer> {
   const now = parameter('now', 'timestamptz');
   const marksOf = (userId: unknown) =>
-    sql`select mark.occurrence_id from attendances mark where mark.user_id = ${userId} and mark.end_at > ${now}`;
+    sql`array(select mark.occurrence_id from attendances mark where mark.user_id = ${userId} and mark.end_at > ${now})`;
 
-  const find = prepareViewerQuery<ListViewer & { changes: BoardChanges | null }>(db, 'list_viewers', {
-    ownMarks: sql`to_json(array(${marksOf(users.id)}))`,
-    friendMarks: sql`to_json(array(select marks.* from ${friendIdsOf(users.id)} friend, lateral (${marksOf(sql`friend.id`)} offset 0) marks))`,
-    justCounted: sql`coalesce(${users.countedAt} > ${now} - interval '5 seconds', false)`,
-    changes: sql`case when row_number() over () = 1 then ${changesSince(parameter('since', 'int'), now)} end`,
+  const find = prepareViewerQuery(db, 'list_viewers', {
+    ownMarks: sql<ListViewer['ownMarks']>`to_json(${marksOf(users.id)})`,
+    friendMarks: sql<ListViewer['friendMarks']>`to_json(array(
+      select json_build_array(id, marks) from (
+        select friend.id, ${marksOf(sql`friend.id`)} as marks from ${friendIdsOf(users.id)} friend offset 0) marked
+      where marks <> '{}'))`,
+    justCounted: sql<boolean>`coalesce(${users.countedAt} > ${now} - interval '5 seconds', false)`,
+    changes: sql<BoardChanges | null>`case when row_number() over () = 1 then ${changesSince(parameter('since', 'int'), now)} end`,
   });
 
   return batchLookups(async (hashes) => {
-    const viewers = await find(hashes, { since: board.revision });
+    const viewers = await find(hashes, { since: board.knownRevision });
     for (const { changes } of viewers) board.apply(changes);
     return viewers;
   }, BATCH_SIZE);

@@ -23,18 +23,6 @@ function comesAfter(remoteness: number, { start, nightId }: Rankable, key: RankK
   return start !== key[1] ? start > key[1] : nightId > key[2];
 }
 
-// Side by side in memory, where a scan reads them far faster than through each item.
-const knownHeights = new WeakMap<readonly Rankable[], Float64Array>();
-
-function heightsOf(items: readonly Rankable[]): Float64Array {
-  if (!knownHeights.has(items))
-    knownHeights.set(
-      items,
-      Float64Array.from(items, ({ direction }) => direction.z),
-    );
-  return knownHeights.get(items)!;
-}
-
 /**
  * The first `count` wanted items after `after`, by distance, then start, then id. `items` must be sorted by
  * `byStartThenId`: equal distances then keep their order, and only the best so far need sorting.
@@ -48,17 +36,14 @@ export function rank<Item extends Rankable>(
 ): Ranked<Item>[] {
   const best: Ranked<Item>[] = [];
   let worst = Infinity;
-  const heights = heightsOf(items);
-  for (let at = 0; at < items.length; at++) {
-    // The north-south gap alone rules most nights out.
-    if (origin && (heights[at]! - origin.z) ** 2 / 4 >= worst) continue;
-    const item = items[at]!;
+  for (const item of items) {
     const remoteness = origin ? haversine(origin, item.direction) : 0;
     if (remoteness >= worst || (after && !comesAfter(remoteness, item, after)) || !wanted(item)) continue;
     let place = Math.min(best.length, count - 1);
     for (; place > 0 && best[place - 1]!.remoteness > remoteness; place--) best[place] = best[place - 1]!;
     best[place] = { item, remoteness };
     if (best.length === count) worst = best[count - 1]!.remoteness;
+    if (worst === 0) break;
   }
   return best;
 }

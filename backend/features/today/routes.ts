@@ -1,113 +1,136 @@
-import { id, SECTIONS, type Page, type Pin, type PlaceQuery, type Today, type TodayQuery } from '@nightlife/contract';
-import { directionOf, nearestTo, type Direction } from '@nightlife/contract/distance';
-import { mapValues, pick } from 'es-toolkit';
-import { z } from 'zod';
+import {
+  SECTIONS,
+  TIME_ZONES,
+  type Page,
+  type Pin,
+  type PlaceQuery,
+  type Section,
+  type Today,
+  type TodayQuery,
+} from '@nightlife/contract';
+import { queryWords } from '@nightlife/contract/search-text';
+import { groupBy, zipObject } from 'es-toolkit';
 import { findArtist } from '@/features/artists/artist-fields';
 import { canSee } from '@/features/nights/visibility';
 import type { Handlers, Services } from '@/features/routing';
 import { encodeAscii, encodeList, encodeObject } from '@/foundation/encoded-json';
-import { decodeCursor, pageOf } from '@/foundation/paging';
-import { invalid, Problem } from '@/foundation/problem';
+import { Problem } from '@/foundation/problem';
+import { utcOffsetMs } from '@/foundation/time';
 import type { Board } from './board';
-import type { BoardEntry, ListedNight } from './board-entry';
-import { cardPageJson, createTallyRefresher } from './cards';
+import type { BoardEntry } from './board-entry';
+import { cardPageJson } from './cards';
 import type { ListViewer } from './list-viewer';
-import { rank, rankKeyOf } from './ranking';
+import { cityOf, placeOf, positionIn, rankedPage, sectionPage, todayFilter, type Place } from './lists';
+import { byStartThenId } from './ranking';
+import { createTallyRefresher, markedEntries } from './tallies';
+import { Moment, Timeline } from './timeline';
 
 /** Routes served from the board. Their session query also brings what a list needs. */
-export const BOARD_ROUTES = ['readToday', 'listSection', 'listPins', 'listArtistNights'] as const;
+export const BOARD_ROUTES = [
+  'readToday',
+  'listSection',
+  'searchNights',
+  'listMyGoing',
+  'listPins',
+  'listArtistNights',
+] as const;
 export type BoardHandlers = Handlers<(typeof BOARD_ROUTES)[number], ListViewer>;
 
-const rankCursor = z.tuple([z.number().min(0), z.number(), id]);
-
-type Wanted = (entry: BoardEntry) => boolean;
-type Place =
-  { position: Direction; city?: undefined } | { position?: undefined; city: { id: string; direction: Direction } };
-
-/** "My university": limited to a set that includes it, or open and organized by someone there. */
-function isLinkedTo(universityId: string | null, { universityIds, organizerId }: ListedNight, board: Board): boolean {
-  if (universityId === null) return false;
-  return universityIds.length > 0
-    ? universityIds.includes(universityId)
-    : board.organizerUniversities.get(organizerId) === universityId;
-}
-
-function todayFilter(board: Board, viewer: ListViewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
-  return ({ night, facts }) =>
-    (!city || facts.venue.cityId === city.id) &&
-    (!type || type.includes(facts.type!)) &&
-    (!myUniversity || isLinkedTo(viewer.universityId, night, board)) &&
-    canSee(viewer, night);
-}
-
-function rankedPage(
-  entries: BoardEntry[],
-  wanted: Wanted,
-  origin: Direction | undefined,
-  { limit, cursor }: PlaceQuery,
-) {
-  return pageOf(rank(entries, wanted, origin, limit + 1, decodeCursor(cursor, rankCursor)), limit, rankKeyOf);
-}
+const clockAt = (now: number): Today['clock'] => ({
+  now: new Date(now).toISOString(),
+  utcOffsets: zipObject(
+    TIME_ZONES,
+    TIME_ZONES.map((zone) => utcOffsetMs(now, zone) / 60_000),
+  ),
+});
 
 export function todayRoutes({ db, board }: Services & { board: Board }): BoardHandlers {
   const refreshTallies = createTallyRefresher(db);
 
-  function placeOf(viewer: ListViewer, { lat, lng, cityId = viewer.cityId ?? undefined }: PlaceQuery): Place {
-    if (lat !== undefined && lng !== undefined) return { position: directionOf({ lat, lng }) };
-    if (!cityId) throw new Problem('invalid', 'Give lat and lng, or cityId, or save a city.', { cityId: 'required' });
-    const city = board.cities.get(cityId);
-    if (!city) throw invalid({ cityId: 'unknown' });
-    return { city };
+  async function friendsTimeline({ friendMarks }: ListViewer) {
+    const entries = await markedEntries(
+      db,
+      board,
+      friendMarks.flatMap(([, marks]) => marks),
+    );
+    return new Timeline(Object.values(groupBy(entries, (entry) => entry.nightId)));
+  }
+
+  async function sectionPages(
+    viewer: ListViewer,
+    sections: readonly Section[],
+    place: Place,
+    query: TodayQuery,
+    now: number,
+  ) {
+    const timeline = query.friendsGoing ? await friendsTimeline(viewer) : board.timelineAt(now);
+    const [moment, wanted] = [new Moment(now), todayFilter(board, viewer, query, place)];
+    const pages = sections.map((section) => sectionPage(timeline, moment, section, wanted, place, query));
+    // The friends' timeline came with its counts.
+    if (!query.friendsGoing)
+      await refreshTallies(
+        viewer,
+        pages.flatMap((page) => page.items),
+      );
+    return pages.map((page) => cardPageJson(viewer, page, place.position));
+  }
+
+  /** Nationwide, each night's earliest occurrence that passes, measured from the position or the city's centre. */
+  async function nearestPage(viewer: ListViewer, query: PlaceQuery, passes: (entry: BoardEntry) => boolean) {
+    const { position, city } = placeOf(board, viewer, query);
+    const now = Date.now();
+    const entries = board.timelineAt(now).earliest(now, passes);
+    const page = rankedPage(entries, ({ night }) => canSee(viewer, night), position ?? city.direction, query);
+    await refreshTallies(viewer, page.items);
+    return { empty: page.items.length === 0, json: cardPageJson(viewer, page, position) };
   }
 
   return {
-    async listSection({ viewer, query }) {
-      const place = placeOf(viewer, query);
-      const page = rankedPage(
-        board.arrange(Date.now())[query.scope],
-        todayFilter(board, viewer, query, place),
-        place.position,
-        query,
-      );
-      await refreshTallies(viewer, [page]);
-      return cardPageJson(viewer, page, !place.city);
-    },
+    listSection: async ({ viewer, query }) =>
+      (await sectionPages(viewer, [query.scope], placeOf(board, viewer, query), query, Date.now()))[0]!,
 
     async readToday({ viewer, query }) {
       if (query.cursor)
         throw new Problem('invalid', 'cursor continues one section, at /nights.', { cursor: 'invalid' });
-      const place = placeOf(viewer, query);
-      const wanted = todayFilter(board, viewer, query, place);
-      const lists = board.arrange(Date.now());
-      const pages = mapValues(pick(lists, SECTIONS), (list) => rankedPage(list, wanted, place.position, query));
-      await refreshTallies(viewer, Object.values(pages));
-      const nearestCity = place.city ?? nearestTo(place.position, board.cities.values());
+      const [place, now] = [placeOf(board, viewer, query), Date.now()];
       return encodeObject<Today>({
-        ...mapValues(pages, (page) => cardPageJson(viewer, page, !place.city)),
-        nearestCityId: encodeAscii(nearestCity?.id ?? null),
+        ...zipObject(SECTIONS, await sectionPages(viewer, SECTIONS, place, query, now)),
+        nearestCityId: encodeAscii(cityOf(board, place, query)?.id ?? null),
+        clock: encodeAscii(clockAt(now)),
       });
     },
 
+    async searchNights({ viewer, query }) {
+      const starts = queryWords(query.q).map((word) => ` ${word}`);
+      const matches = ({ words, facts }: BoardEntry) =>
+        starts.every((start) => words.includes(start) || board.cities.get(facts.venue.cityId!)?.words.includes(start));
+      return (await nearestPage(viewer, query, matches)).json;
+    },
+
+    async listArtistNights({ viewer, params, query }) {
+      const { empty, json } = await nearestPage(viewer, query, ({ facts }) =>
+        facts.lineup.some(({ id }) => id === params.id),
+      );
+      if (empty) await findArtist(db, viewer.id, params.id);
+      return json;
+    },
+
+    async listMyGoing({ viewer, query }) {
+      const entries = (await markedEntries(db, board, viewer.ownMarks)).sort(byStartThenId);
+      return cardPageJson(
+        viewer,
+        rankedPage(entries, ({ night }) => canSee(viewer, night), undefined, query),
+        positionIn(query),
+      );
+    },
+
     listPins({ viewer }) {
-      const pins = board.arrange(Date.now()).next.filter(({ night }) => canSee(viewer, night));
+      const now = Date.now();
+      const pins = board.timelineAt(now).earliest(now, ({ night }) => canSee(viewer, night));
       return encodeObject<Page<Pin>>({
         items: encodeList(pins.map((entry) => entry.pinJson)),
         nextCursor: encodeAscii(null),
       });
-    },
-
-    async listArtistNights({ viewer, params, query }) {
-      const place = placeOf(viewer, query);
-      const dates = board.earliestWith(({ lineup = [] }) => lineup.some(({ id }) => id === params.id));
-      const page = rankedPage(
-        dates,
-        ({ night }) => canSee(viewer, night),
-        place.position ?? place.city.direction,
-        query,
-      );
-      if (page.items.length === 0) await findArtist(db, viewer.id, params.id);
-      await refreshTallies(viewer, [page]);
-      return cardPageJson(viewer, page, !place.city);
     },
   };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { check, DAY, HOUR, instants, MINUTE, shift, wall, zones } from '@/testing/properties';
 import { byStartThenId, rank, rankKeyOf } from './ranking';
-import { sectionOf, windowsAt } from './sections';
+import { Moment } from './timeline';
 
 test('sections follow the wall clock all year, in every zone', () => {
   function modelSection(start, now, zone) {
@@ -13,15 +13,22 @@ test('sections follow the wall clock all year, in every zone', () => {
     if (starts < at(0, 6) || (starts >= at(0, 18) && starts < at(1, 6))) return 'tonight';
     if (starts < at(0, 18)) return 'later';
     const sunday = [1, 2, 3, 4, 5, 6, 7].find((days) => new Date(`${at(days, 0)}Z`).getUTCDay() === 0);
-    return starts >= at(sunday - 2, 18) && starts < at(sunday + 1, 0) ? 'weekend' : undefined;
+    return starts >= at(sunday - 2, 18) && starts < at(sunday + 1, 0) ? 'weekend' : 'upcoming';
   }
   const ahead = fc.oneof(fc.integer({ min: -16, max: 64 }), fc.integer({ min: 0, max: 9 * 48 }));
   check(
     fc.property(instants, ahead, zones, (now, steps, zone) => {
       const start = now + steps * 30 * MINUTE;
-      expect(sectionOf({ start, end: start + 6 * HOUR }, now, windowsAt(now, zone))).toBe(
-        modelSection(start, now, zone),
-      );
+      const moment = new Moment(now);
+      const wallStart = Date.parse(`${wall(start, zone)}Z`);
+      const section = moment.sectionOf({
+        start,
+        end: start + 6 * HOUR,
+        wallStart,
+        facts: { venue: { timeZone: zone } },
+      });
+      expect(section).toBe(modelSection(start, now, zone));
+      if (section) expect(moment.spanOf(section)).toSatisfy(([from, until]) => from <= start && start < until);
     }),
     2000,
   );
