@@ -23,7 +23,7 @@ for (const [look, { words, ...options }] of Object.entries(LOOKS)) {
     ];
     await person.patch('/me', { universityId: site.universities.UC, locationEnabled: true });
     const night = await site.publish({ lineup: [{ name: 'Test Artist' }], weekly: true });
-    const own = await person.publish({ ...PORTO, startAt: '2027-01-16T22:00' });
+    const own = await person.publish({ ...PORTO, startAt: '2027-01-16T22:00', weekly: true });
     await friend.befriend(person);
     await friend.go(night);
     await stranger.post('/friends/requests', { userId: person.id });
@@ -56,10 +56,11 @@ for (const [look, { words, ...options }] of Object.entries(LOOKS)) {
       ['artist', `/artists/${night.lineup[0].id}`, cards(page)],
       ['profile', '/profile', page.getByText('Universidade de Coimbra')],
       ['friends', '/profile/friends', page.getByText('Test Friend')],
-      ['alerts', '/profile/alerts', page.getByText(words.alerts.friend_going)],
+      ['alerts', '/profile/alerts', page.getByText('Test night')],
       ['privacy', '/privacy', page.getByText(words.privacy.seenTitle)],
       ['my-nights', '/my-nights', cards(page)],
       ['editor', `/editor/${own.id}`, field(page, words.editor.title)],
+      ['search', '/search', field(page, words.search.label)],
       ['moderation', '/moderation', page.getByText('Test reason')],
       ['map', '/map', button(page, /Test venue/)],
     ]) {

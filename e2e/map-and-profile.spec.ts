@@ -50,8 +50,8 @@ test('Profile changes the name, university, alerts and language, and they stay',
   const page = await open(person, { path: '/profile' });
   await field(page, 'Display name').fill('Renamed Person');
   await button(page, 'Save name').click();
-  await button(page, 'Remove Universidade de Coimbra').click();
-  await field(page, 'University (optional)').fill('evora');
+  await button(page, 'University, Universidade de Coimbra').click();
+  await field(page, 'University').fill('evora');
   await button(page, /Universidade de Évora/).click();
   await page.getByRole('switch', { name: 'Friends going to a night' }).click();
   await expect

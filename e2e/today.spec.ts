@@ -1,6 +1,6 @@
 import { COIMBRA, kmNorthOf, PONTA_DELGADA, PORTO } from '../backend/testing/client';
 import { expect, test } from './support/fixtures';
-import { button, cards, expectToday, openHostedPage, pickCity, submitHostedForm, text } from './support/screen';
+import { button, cards, expectToday, openHostedPage, pickCity, submitHostedForm, text, toggle } from './support/screen';
 
 const isListCall = (url) => /\/api\/v1\/(today|nights\?)/.test(url);
 
@@ -30,8 +30,8 @@ test('nights move between sections as time passes', async ({ site, open }) => {
   await site.publish({ title: 'Short', startAt: '2027-01-14T19:30', endAt: '2027-01-14T19:45' });
   await site.publish({ title: 'Saturday', startAt: '2027-01-16T23:00' });
   const page = await open(await site.member());
-  await expect(cards(page)).toContainText([/in (29|30) min/, 'Sat 23:00']);
-  await page.clock.fastForward('31:00');
+  await expect(cards(page)).toContainText([/19:30 · in (29|30) min/, 'Sat 23:00']);
+  await site.wait(page, 31 * 60);
   await expectToday(page, ['Now', 'Short', 'Tonight', 'Weekend', 'Saturday']);
   site.setClock('2027-01-16T00:01Z');
   await page.clock.setSystemTime(site.now());
@@ -51,17 +51,16 @@ test('chips filter, far nights and a long Now fold, and long sections page', asy
     });
   site.setClock('2027-01-14T20:00Z');
   const page = await open(await site.member({ locationEnabled: true }), { at: COIMBRA });
-  const toggle = (name) => page.getByRole('checkbox', { name }).click();
 
-  await toggle('Samba');
+  await toggle(page, 'Samba');
   await expectToday(page, ['Now', 'Now 1', 'Now 2', 'Now 3', 'Tonight']);
   await expect(page.getByRole('checkbox', { name: 'My university' })).toBeHidden();
   await button(page, /More on now \(1\)/).click();
   await button(page, /Further away \(1\)/).click();
-  await expect(cards(page).nth(4)).toContainText(/Thu 23:00 \(Azores time\).*Ponta Delgada/);
+  await expect(cards(page).nth(4)).toContainText(/23:00 \(Azores time\).*Ponta Delgada/);
 
-  await toggle('Samba');
-  await toggle('Concert');
+  await toggle(page, 'Samba');
+  await toggle(page, 'Concert');
   const scrollTo = (target) =>
     expect(async () => {
       await page.getByTestId('today-list').evaluate((list) => list.scrollBy(0, 700));

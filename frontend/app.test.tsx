@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -126,7 +127,7 @@ describe('going', () => {
   test('after the phone slept, the socket is renewed, the counts are right and the offline banner is rechecked', async () => {
     await phone.start();
     const working = { ...phone.answers };
-    for (const route of Object.keys(working)) delete phone.answers[route];
+    phone.cutNetwork();
     await phone.emit(phone.system, 'app change', 'active');
     expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
 
@@ -139,6 +140,67 @@ describe('going', () => {
       phone.sockets.map((socket) => [socket.connect.mock.calls.length, socket.listenerCount('going:update')]),
     ).toEqual([[2, 1]]);
   });
+});
+
+describe('offline', () => {
+  async function reopenOffline() {
+    await phone.start();
+    await phone.wait();
+    screen.unmount();
+    phone.cutNetwork();
+    await phone.start();
+  }
+
+  test('the app reopens on the copy that it wrote, with its counts, and "I\'m going" is disabled', async () => {
+    await reopenOffline();
+    expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+    await press(/^Test night.*2 going/);
+    expect(control("I'm going", 'switch')).toBeDisabled();
+  });
+
+  test('the copy holds no position or distance', async () => {
+    phone.me.locationEnabled = true;
+    phone.card.distanceKm = 1.23;
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 40.2214, longitude: -8.4111 } });
+    await reopenOffline();
+    const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    expect(stored).toContain('Test night');
+    expect(stored).not.toMatch(/40\.221|8\.411|1\.23/);
+    expect(screen.getByText('1.5 km')).toBeOnTheScreen();
+  });
+
+  test('what release 0.1.0 kept on the device still opens the app', async () => {
+    const prefix = `saved:${createHash('sha256').update('token').digest('hex').slice(0, 16)}`;
+    const { sequence, weeklyOn, friendIds, myUniversity, ...card } = phone.card;
+    const list = (...items) => ({ items, nextCursor: null });
+    const today = { now: list(), later: list(), tonight: list(card), weekend: list(), nearestCityId: 'coimbra' };
+    const kept = {
+      me: phone.me,
+      cities: phone.answers['GET /cities']().items,
+      pins: [card],
+      lastToday: { today, located: false, loadedAt: 1 },
+    };
+    for (const [part, value] of Object.entries(kept))
+      await AsyncStorage.setItem(`${prefix}:${part}`, JSON.stringify(value));
+    phone.cutNetwork();
+    await phone.start();
+    expect(control('Change place: Coimbra')).toBeOnTheScreen();
+    await press('Map', 'tab');
+    await phone.wait();
+    expect(screen.getByText('Test night')).toBeOnTheScreen();
+  });
+});
+
+test('a list does not change under a finger', async () => {
+  await phone.start();
+  fireEvent(screen.getByTestId('today-list'), 'touchStart');
+  phone.card.title = 'Renamed night';
+  await phone.wait(50_000);
+  await phone.wait();
+  expect([phone.callsTo('GET /today').length, screen.queryByText('Renamed night')]).toEqual([2, null]);
+  fireEvent(screen.getByTestId('today-list'), 'touchEnd');
+  await phone.wait();
+  expect(screen.getByText('Renamed night')).toBeOnTheScreen();
 });
 
 describe('pushes', () => {

@@ -312,11 +312,16 @@ export const attendances = pgTable(
     endAt: instant().notNull(),
     /** The start and point that the attendee knows of. Null while those are still the occurrence's. */
     told: jsonb().$type<{ start: number; lat: number; lng: number }>(),
+    /** Set by the upkeep once it has ended, which takes it out of the small index that every list reads. */
+    archived: boolean().notNull().default(false),
     createdAt: stamp(),
   },
   (table) => [
     primaryKey({ columns: [table.occurrenceId, table.userId] }),
     index().on(table.userId, table.endAt, table.occurrenceId),
+    index('attendances_current')
+      .on(table.userId, table.endAt, table.occurrenceId)
+      .where(sql`not archived`),
     foreignKey({
       name: 'attendances_occurrence',
       columns: [table.occurrenceId, table.endAt],

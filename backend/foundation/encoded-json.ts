@@ -3,7 +3,7 @@
 
 declare const holds: unique symbol;
 
-/** The JSON of a `Value`. These functions alone make one, so its fields are checked like those of any object. */
+/** The JSON of a `Value`. Its fields are checked like those of any object. */
 export type EncodedJson<Value> = string & { [holds]: Value };
 
 export const encodeJson = <Value>(value: Value) =>
@@ -12,17 +12,11 @@ export const encodeJson = <Value>(value: Value) =>
 /** Faster, for a value whose only texts are ids and cursors. */
 export const encodeAscii = <Value>(value: Value) => JSON.stringify(value) as EncodedJson<Value>;
 
-export const encodeList = <Item>(items: EncodedJson<Item>[]) => `[${items.join(',')}]` as EncodedJson<Item[]>;
+// Neither of these uses `join`, which would copy every byte once more.
+export const encodeList = <Item>(items: EncodedJson<Item>[]) =>
+  `[${items.reduce((list, item) => (list ? `${list},${item}` : item), '')}]` as EncodedJson<Item[]>;
 
 export const encodeObject = <Value extends object>(fields: { [Name in keyof Value]: EncodedJson<Value[Name]> }) =>
-  `{${Object.entries<string>(fields)
-    .map(([name, json]) => `"${name}":${json}`)
-    .join(',')}}` as EncodedJson<Value>;
-
-/** One object with the fields of two, neither of them empty. */
-export const joinObjects = <First extends object, Second extends object>(
-  first: EncodedJson<First>,
-  second: EncodedJson<Second>,
-) => `${first.slice(0, -1)},${second.slice(1)}` as EncodedJson<First & Second>;
+  `{${Object.entries<string>(fields).reduce((all, [name, json]) => `${all}${all && ','}"${name}":${json}`, '')}}` as EncodedJson<Value>;
 
 export const bytesOf = (json: EncodedJson<unknown>) => Buffer.from(json, 'latin1');

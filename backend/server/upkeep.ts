@@ -1,6 +1,7 @@
 import type { Database } from '@/database/database';
 import { removeUnusedArtists } from '@/features/artists/lineup';
 import { forgetExpiredSignIns } from '@/features/auth/sessions';
+import { archiveMarks } from '@/features/going/archive';
 import { removeUnusedPosters } from '@/features/posters/store';
 import { purgeDeletedAccounts } from '@/features/users/deletion';
 
@@ -10,6 +11,7 @@ export async function runUpkeep({ db, maintain }: Database) {
   await purgeDeletedAccounts(db);
   await removeUnusedPosters(db);
   await removeUnusedArtists(db);
+  await archiveMarks(db);
   await forgetExpiredSignIns(db);
   await maintain?.();
 }

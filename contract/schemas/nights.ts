@@ -45,12 +45,18 @@ export const goingState = z.object({
 });
 export type GoingState = z.infer<typeof goingState>;
 
-export const card = cardFacts.extend({
+const viewerFields = z.object({
   ...goingState.shape,
   distanceKm: z.number().nullable(),
   friendCount: z.number(),
   /** Up to three of the friends who are going. */
   friendIds: z.array(z.string()),
+});
+
+export const card = cardFacts.extend({
+  ...viewerFields.shape,
+  /** Whether "My university" lists it. */
+  myUniversity: z.boolean(),
 });
 export type Card = z.infer<typeof card>;
 
@@ -116,8 +122,8 @@ const organizerFields = z.object({
 });
 export type OrganizerFields = z.infer<typeof organizerFields>;
 
-export const nightDetail = card.extend({
-  ...nightFacts.shape,
+export const nightDetail = nightFacts.extend({
+  ...viewerFields.shape,
   ...organizerFields.partial().shape,
   description: z.string().nullable(),
   lineup: z.array(artist),

@@ -39,6 +39,11 @@ export const test = base.extend({
       Object.assign(site, {
         setClock,
         now: () => Date.now() + shift,
+        /** Lets time pass for the server and for a page. */
+        async wait(page, seconds) {
+          setClock(new Date(site.now() + seconds * 1000).toISOString());
+          await page.clock.fastForward(seconds * 1000);
+        },
         pushes: () => [...server.output().matchAll(/^\{"push".*$/gm)].map(([line]) => JSON.parse(line).push),
         stop: () => server.stop(),
         restart: async () => (server = await start({ PORT: new URL(server.url).port })),

@@ -8,6 +8,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 export const cards = (page) => page.getByTestId('night-card').filter({ visible: true });
 export const goingSwitch = (page) => page.getByRole('switch', { name: "I'm going" });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const toggle = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 export const choose = (page, name) => page.getByRole('radio', { name }).click();
 
 /** Today's headings and card titles, from top to bottom. */

@@ -1,7 +1,9 @@
 import type { GoingState } from '@nightlife/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import { watchNights } from '@/services/live';
+import { NOBODY } from '@/store/counts';
 import { occurrenceKey } from '@/utils/occurrence-key';
 import { useAppSelector } from './use-store';
 
@@ -14,13 +16,16 @@ export function useWatchedNights(nightIds: string[]) {
   }, [focused, ids]);
 }
 
-/** A night's counts, including a tap that the server has not yet answered. */
-export function useGoingState(night: GoingState & { id: string; occurrenceDate: string | null }): GoingState {
-  const going = useAppSelector((state) => state.pendingMarks[occurrenceKey(night)]) ?? night.going;
-  const step = Number(going) - Number(night.going);
-  return {
-    going,
-    goingCount: night.goingCount + step,
-    universityCount: night.universityCount === null ? null : night.universityCount + step,
-  };
+/** An occurrence's counts, including a tap that the server has not yet answered. */
+export function useGoingState(night: { id: string; occurrenceDate: string | null }): GoingState {
+  const key = occurrenceKey(night);
+  return useAppSelector(({ counts, pendingMarks }) => {
+    const { going, goingCount, universityCount } = counts[key] ?? NOBODY;
+    const step = Number(pendingMarks[key] ?? going) - Number(going);
+    return {
+      going: pendingMarks[key] ?? going,
+      goingCount: goingCount + step,
+      universityCount: universityCount === null ? null : universityCount + step,
+    };
+  }, shallowEqual);
 }

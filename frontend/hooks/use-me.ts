@@ -1,12 +1,13 @@
-import type { Me } from '@nightlife/contract';
-import { createContext, useContext } from 'react';
+import { catalogApi } from '@/services/api/catalog';
+import { selectMe } from '@/services/profile';
 import { useAppSelector } from './use-store';
 
-export const MeContext = createContext<Me | undefined>(undefined);
-
 /** The signed-in person. Only screens past the entrance may ask. */
-export const useMe = () => useContext(MeContext)!;
+export const useMe = () => useAppSelector(selectMe)!;
 
-export const useCities = () => useAppSelector((state) => state.saved.cities);
+const selectCities = catalogApi.endpoints.cities.select();
 
-export const useCity = (cityId: string | null | undefined) => useCities()?.find(({ id }) => id === cityId);
+export const useCities = () => useAppSelector((state) => selectCities(state).data);
+
+export const useCity = (cityId: string | null | undefined) =>
+  useAppSelector((state) => (cityId ? selectCities(state).data?.find(({ id }) => id === cityId) : undefined));

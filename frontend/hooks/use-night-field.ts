@@ -1,5 +1,5 @@
 import { useController, useFormContext, type PathValue } from 'react-hook-form';
-import type { NightFormValues } from './use-night-form';
+import type { NightFormValues } from '@/utils/night-form-values';
 import { useOffline } from './use-store';
 
 /** One field of the night form. Changing it clears its error, and offline it is disabled. */

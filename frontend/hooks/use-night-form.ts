@@ -1,115 +1,120 @@
-import {
-  faultsOf,
-  missingToPublish,
-  newNight,
-  type FieldFault,
-  type NightDetail,
-  type NightType,
-} from '@nightlife/contract';
+import { faultsOf, missingToPublish, newNight, type FieldFault, type FieldFaults } from '@nightlife/contract';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { NightView } from '@/services/api/nights';
 import { organizingApi } from '@/services/api/organizing';
 import { asRefusal, refusalText } from '@/services/refusals';
 import { toastShown } from '@/store/notices';
-import { randomUUID } from '@/utils/random-uuid';
+import {
+  bodyOf,
+  changesTo,
+  isPinConfirmed,
+  typedSince,
+  valuesOf,
+  type NightFormValues,
+} from '@/utils/night-form-values';
+import { useSaveNight } from './use-save-night';
 import { useAppDispatch } from './use-store';
 
-export interface VenuePlace {
-  lat: number;
-  lng: number;
-  cityId: string;
-}
-
-export interface NightFormValues {
-  posterUrl: string | null;
-  title: string;
-  type: NightType | null;
-  /** The venue's wall clock, as `2027-01-14T23:30`, or empty. */
-  startAt: string;
-  endAt: string;
-  weekly: boolean;
-  venueName: string;
-  address: string;
-  place: VenuePlace | null;
-  lineup: { id?: string; name: string }[];
-  /** A name that is typed but not yet added. Saving adds it, so that it is not lost. */
-  nextAct: string;
-  /** Null while the night is open to all. */
-  universityIds: string[] | null;
-}
-
-function valuesOf(night?: NightDetail): NightFormValues {
-  return {
-    posterUrl: night?.posterUrl ?? null,
-    title: night?.title ?? '',
-    type: night?.type ?? null,
-    startAt: night?.editable?.localStart ?? '',
-    endAt: (night?.hasEnd && night.editable?.localEnd) || '',
-    weekly: night?.weekly ?? false,
-    venueName: night?.venueName ?? '',
-    address: night?.address ?? '',
-    place: night?.cityId ? { lat: night.lat!, lng: night.lng!, cityId: night.cityId } : null,
-    lineup: night?.lineup.map(({ id, name }) => ({ id, name })) ?? [],
-    nextAct: '',
-    universityIds: night?.universityIds?.length ? night.universityIds : null,
-  };
-}
-
-function bodyOf({ place, lineup, nextAct, universityIds, startAt, endAt, venueName, ...plain }: NightFormValues) {
-  return {
-    ...plain,
-    venueName: venueName.trim() || null,
-    startAt: startAt || null,
-    endAt: endAt || null,
-    lat: place?.lat ?? null,
-    lng: place?.lng ?? null,
-    universityIds: universityIds ?? [],
-    lineup: [...lineup, { name: nextAct }]
-      .filter(({ name }) => name.trim())
-      .map(({ id, name }) => (id ? { artistId: id } : { name })),
-  };
-}
+type Status = 'draft' | 'published';
+export type FieldName = keyof NightFormValues;
+type Messages = Partial<Record<FieldName, string>>;
 
 /** The editor's form. It is checked with the server's own schema, and the server's faults land beside their fields. */
-export function useNightForm(night: NightDetail | undefined) {
+export function useNightForm(
+  opened: NightView | undefined,
+  defaultValues: NightFormValues,
+  onFaults: (fields: FieldName[]) => void,
+) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const form = useForm<NightFormValues>({ defaultValues: valuesOf(night) });
-  const [saveNight, { isLoading, isSuccess }] = organizingApi.useSaveNightMutation();
-  const [requestKey] = useState(randomUUID);
-  const sending = useRef(false);
+  const form = useForm<NightFormValues>({ defaultValues });
+  const { create, update, ...questions } = useSaveNight();
+  const [rereadNight] = organizingApi.useRereadNightMutation();
+  const [night, setNight] = useState(opened);
+  const [progress, setProgress] = useState<'editing' | 'saving' | 'unanswered' | 'saved'>('editing');
+  const [notice, setNotice] = useState<string>();
+  const busy = useRef(false);
 
-  function showFaults(faults: Record<string, string>, textOf = (fault: string) => t(`faults.${fault as FieldFault}`)) {
-    for (const [field, fault] of Object.entries(faults)) {
-      if (field === 'lat' || field === 'lng')
-        form.setError('place', { message: fault === 'required' ? t('editor.addressMissing') : textOf(fault) });
-      else form.setError(field as keyof NightFormValues, { message: textOf(fault) });
-    }
+  function messagesOf(faults: FieldFaults, textOf = (fault: FieldFault): string => t(`faults.${fault}`)): Messages {
+    return Object.fromEntries(
+      Object.entries(faults).map(([field, fault]) =>
+        field === 'lat' || field === 'lng'
+          ? ['place', fault === 'required' ? t('editor.addressMissing') : textOf(fault)]
+          : [field, textOf(fault)],
+      ),
+    );
+  }
+
+  function show(messages: Messages) {
+    const fields = Object.keys(messages) as FieldName[];
+    for (const field of fields) form.setError(field, { message: messages[field] });
+    onFaults(fields);
     dispatch(toastShown(t('editor.checkFields')));
   }
 
-  async function save(status?: 'draft' | 'published') {
-    if (sending.current) return;
-    form.clearErrors();
-    const values = form.getValues();
-    const body = { ...bodyOf(values), status, requestKey };
-    const parsed = newNight.safeParse(body, { reportInput: true });
-    const faults = {
-      ...(status !== 'draft' && missingToPublish(body)),
-      ...(values.universityIds?.length === 0 && { universityIds: 'required' }),
-      ...(parsed.error && faultsOf(parsed.error.issues)),
+  function check(values: NightFormValues, status?: Status): Messages {
+    const body = bodyOf(values);
+    const issues = newNight.safeParse(body, { reportInput: true }).error?.issues ?? [];
+    return {
+      ...messagesOf({ ...(status !== 'draft' && missingToPublish(body)), ...faultsOf(issues) }),
+      ...(status !== 'draft' && values.universityIds?.length === 0 && { universityIds: t('faults.required') }),
+      ...(values.universityIds && values.nextUniversity.trim() && { universityIds: t('editor.universityUnchosen') }),
+      ...(values.nextAct.trim() && { nextAct: t('editor.actUnchosen', { name: values.nextAct.trim() }) }),
+      ...(!isPinConfirmed(values) && { place: t('editor.pinUnconfirmed') }),
     };
-    if (!parsed.data || Object.keys(faults).length > 0) return showFaults(faults);
-
-    sending.current = true;
-    const { error } = await saveNight({ id: night?.id, body: parsed.data });
-    sending.current = false;
-    if (!error) return void dispatch(toastShown(t(status === 'published' ? 'editor.published' : 'common.saved')));
-    const { code, fields } = asRefusal(error);
-    if (fields) showFaults(fields, code === 'invalid' ? undefined : () => refusalText(error));
-    else dispatch(toastShown(refusalText(error)));
   }
 
-  return { form, save, saving: isLoading, saved: isSuccess };
+  /** Fills the form from the night as it now is, under what was typed. Resolves to whether that leaves nothing to save. */
+  async function catchUp(shown: NightView, status?: Status): Promise<boolean | undefined> {
+    const { data: fresh } = await rereadNight({ id: shown.id, sequence: shown.sequence });
+    if (!fresh) return undefined;
+    const values = { ...valuesOf(fresh), ...typedSince(shown, form.getValues()) };
+    setNight(fresh);
+    form.reset(valuesOf(fresh));
+    form.reset(values, { keepDefaultValues: true });
+    return Object.keys(changesTo(fresh, values)).length === 0 && (status ?? fresh.status) === fresh.status;
+  }
+
+  /** Resolves to whether the night is saved after all, as it is when only the answer to an earlier attempt was lost. */
+  async function recover(error: unknown, status?: Status): Promise<boolean> {
+    const { code, fields } = asRefusal(error);
+    if (night && (code === 'night_edited' || code === 'night_started')) {
+      const nothingLeft = await catchUp(night, status);
+      if (nothingLeft) return true;
+      setNotice(nothingLeft === undefined ? t('problems.wrong_state') : t(`editor.${code}`));
+    } else if (fields) show(messagesOf(fields, code === 'invalid' ? undefined : () => refusalText(error)));
+    else setNotice(code === 'offline' ? t('editor.unanswered') : refusalText(error));
+    return false;
+  }
+
+  async function send(values: NightFormValues, status?: Status): Promise<typeof progress> {
+    const changes = night && changesTo(night, values);
+    const unchanged = changes && Object.keys(changes).length === 0 && status !== 'published';
+    const outcome = unchanged
+      ? {}
+      : await (changes ? update(night, { ...changes, status }) : create({ ...bodyOf(values), status }));
+    if (!outcome) return 'editing';
+    if (!outcome.error || (await recover(outcome.error, status))) return 'saved';
+    return asRefusal(outcome.error).code === 'offline' ? 'unanswered' : 'editing';
+  }
+
+  async function save(status?: Status) {
+    if (busy.current) return;
+    form.clearErrors();
+    setNotice(undefined);
+    const values = form.getValues();
+    const messages = check(values, status);
+    if (Object.keys(messages).length > 0) return show(messages);
+
+    busy.current = true;
+    setProgress('saving');
+    const reached = await send(values, status);
+    busy.current = false;
+    setProgress(reached);
+    if (reached === 'saved') dispatch(toastShown(t(status === 'published' ? 'editor.published' : 'common.saved')));
+  }
+
+  return { form, night, save, progress, notice, ...questions };
 }

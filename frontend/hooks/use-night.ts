@@ -1,35 +1,42 @@
-import type { NightDetail } from '@nightlife/contract';
-import { SECTIONS } from '@nightlife/contract/vocabulary';
-import { nightsApi } from '@/services/api/nights';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { StackRoutes } from '@/navigation/routes';
+import { nightsApi, type NightView } from '@/services/api/nights';
+import { keptCard, shownToday } from '@/services/api/today';
+import { serverTime } from '@/services/clock';
 import { asRefusal } from '@/services/refusals';
+import { useKeptFresh } from './use-kept-fresh';
 import { useWatchedNights } from './use-live-counts';
-import { usePlace } from './use-place';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
 import { useAppSelector } from './use-store';
 
-/** A night's detail. Until it loads, and offline, its card from the kept list stands in, and `whole` is false. */
-export function useNight(id: string, occurrenceDate?: string) {
-  const { point } = usePlace();
-  const query = nightsApi.useNightQuery({ id, occurrenceDate, ...point });
-  const kept = useAppSelector((state) => state.saved.lastToday);
-  useRefetchOnFocus(query.refetch);
+/** A night's detail. Until it loads, and offline, its kept card stands in, and `whole` is false. */
+export function useNight(id: string, date?: string) {
+  const navigation = useNavigation<NavigationProp<StackRoutes, 'Night'>>();
+  const query = nightsApi.useNightQuery({ id, date });
+  const card = useAppSelector((state) => keptCard(state, id, date));
+  const cardLoadedAt = useAppSelector((state) => shownToday(state)?.clock.now);
+  useKeptFresh(query);
   useWatchedNights(query.data ? [query.data.id] : []);
 
+  // The link follows a night that moved to another date.
+  const movedTo = date && query.currentData?.occurrenceDate;
+  useEffect(() => {
+    if (movedTo && movedTo !== date) navigation.setParams({ date: movedTo });
+  }, [movedTo, date, navigation]);
+
   const missing = query.error !== undefined && ['not_found', 'invalid'].includes(asRefusal(query.error).code);
-  // While only the position changed, the earlier answer is still this night's.
-  const loaded = query.currentData ?? (query.data?.id === id ? query.data : undefined);
-  const card =
-    kept &&
-    SECTIONS.flatMap((section) => kept.today[section].items).find(
-      (one) => one.id === id && one.occurrenceDate === (occurrenceDate ?? one.occurrenceDate),
-    );
-  const fromCard: NightDetail | undefined = card && {
+  const loaded =
+    query.currentData ?? (query.data?.id === id && query.data.occurrenceDate === date ? query.data : undefined);
+  const fromCard: NightView | undefined = card && {
     ...card,
     posterUrl: null,
     address: null,
+    description: null,
     status: 'published',
     lineup: [],
     friendsGoing: [],
+    own: false,
+    hasOtherDates: false,
   };
 
   return {
@@ -37,6 +44,6 @@ export function useNight(id: string, occurrenceDate?: string) {
     missing,
     night: missing ? undefined : (loaded ?? fromCard),
     whole: Boolean(loaded),
-    loadedAt: loaded ? query.fulfilledTimeStamp : kept?.loadedAt,
+    loadedAt: loaded ? serverTime(query.fulfilledTimeStamp) : cardLoadedAt ? Date.parse(cardLoadedAt) : undefined,
   };
 }

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { serverTime } from '@/services/clock';
 
 // Read each second and rounded, so that screens redraw rarely but catch up at once after the phone slept.
 const STEP_MS = 10_000;
@@ -14,4 +15,4 @@ function subscribe(listener: () => void) {
   };
 }
 
-export const useNow = () => useSyncExternalStore(subscribe, () => Math.floor(Date.now() / STEP_MS) * STEP_MS);
+export const useNow = () => useSyncExternalStore(subscribe, () => Math.floor(serverTime() / STEP_MS) * STEP_MS);

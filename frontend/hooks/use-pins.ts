@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
 import { accountApi } from '@/services/api/account';
 import { nightsApi } from '@/services/api/nights';
+import { useKeptFresh } from './use-kept-fresh';
 import { useNow } from './use-now';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
-import { useAppSelector } from './use-store';
 
-/** The unended nights' pins, from the copy on the device, which each answer replaces. */
+/** The unended nights' pins. */
 export function usePins() {
   const query = nightsApi.usePinsQuery();
-  const kept = useAppSelector((state) => state.saved.pins);
+  const kept = query.data;
   const now = useNow();
-  useRefetchOnFocus(query.refetch);
+  useKeptFresh(query);
   // The list changes only when a night ends, and not with every tick, so the map is not drawn again for nothing.
   const lastEnd =
     kept?.reduce((last, { endAt }) => (Date.parse(endAt) <= now && endAt > last ? endAt : last), '') ?? '';

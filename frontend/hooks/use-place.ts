@@ -1,4 +1,4 @@
-import type { ListPlace } from '@/services/api/nights';
+import { kmBetween, type Point } from '@nightlife/contract/distance';
 import { useMe } from './use-me';
 import { useAppSelector, useOffline } from './use-store';
 
@@ -10,7 +10,7 @@ export function usePlace() {
   const offline = useOffline();
   const point = locationEnabled ? position.point : undefined;
   const status = !locationEnabled ? 'off' : position.status === 'off' ? 'looking' : position.status;
-  const place: ListPlace | undefined = point ?? (cityId ? { cityId } : undefined);
+  const place: Point | { cityId: string } | undefined = point ?? (cityId ? { cityId } : undefined);
   const failed = status === 'failed';
   return {
     place,
@@ -19,4 +19,10 @@ export function usePlace() {
     fault: failed ? position.fault : undefined,
     mustChoose: failed && (!cityId || (Boolean(position.needsChoice) && !offline)),
   };
+}
+
+/** From the present position, if there is one. */
+export function useDistanceKm({ lat, lng }: { lat: number | null; lng: number | null }): number | undefined {
+  const point = useAppSelector((state) => state.position.point);
+  return point && lat !== null && lng !== null ? kmBetween(point, { lat, lng }) : undefined;
 }

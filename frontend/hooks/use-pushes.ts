@@ -10,7 +10,7 @@ import { useAppDispatch, useOffline } from './use-store';
 export function useOpenAlert() {
   const navigation = useNavigation();
   return ({ kind, nightId, occurrenceDate }: OpenedPush & { occurrenceDate?: string | null }) => {
-    if (typeof nightId === 'string' && kind !== 'night_cancelled')
+    if (typeof nightId === 'string' && kind !== 'night_cancelled' && kind !== 'night_hidden')
       navigation.navigate('Night', { id: nightId, date: occurrenceDate ?? undefined });
     else
       navigation.navigate(

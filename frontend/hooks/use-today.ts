@@ -1,100 +1,152 @@
 import type { NightType, Section } from '@nightlife/contract';
+import { kmBetween } from '@nightlife/contract/distance';
+import { LIMITS } from '@nightlife/contract/vocabulary';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { appendPage, nightsApi, type TodayArgs } from '@/services/api/nights';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { api } from '@/services/api/base';
+import {
+  appendPage,
+  cardsOf,
+  placeKey,
+  shownToday,
+  todayApi,
+  type ListedCard,
+  type TodayArgs,
+  type TodayList,
+} from '@/services/api/today';
 import { locate } from '@/services/locator';
+import { savePreferences } from '@/services/profile';
 import { showRefusal } from '@/services/refusals';
-import { todayLoaded } from '@/store/saved';
-import { cardsAt } from '@/utils/today-rows';
-import { useMe } from './use-me';
+import { isOutdated, sortIntoSections } from '@/utils/today-sections';
+import { useKeptFresh } from './use-kept-fresh';
+import { useCity, useMe } from './use-me';
 import { useNow } from './use-now';
 import { usePlace } from './use-place';
-import { useRefetchOnFocus } from './use-refetch-on-focus';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 export interface TodayFilters {
-  types: NightType[];
+  going: boolean;
+  friendsGoing: boolean;
   myUniversity: boolean;
+  types: NightType[];
 }
 
-const HOUR_MS = 60 * 60_000;
+const passes = (card: ListedCard, { friendsGoing, myUniversity, types }: TodayFilters) =>
+  (!friendsGoing || card.friendCount > 0) &&
+  (!myUniversity || card.myUniversity) &&
+  (types.length === 0 || types.includes(card.type));
 
-/** The Today list: the server's answer when there is one, and until then the last one kept on the device. */
-export function useToday(filters: TodayFilters) {
+/** The server's list for a place and filters. It is asked again as it grows old, and when time outdates its sections. */
+function useServerList(args: TodayArgs | undefined, now: number) {
+  const query = todayApi.useTodayQuery(args ?? skipToken);
+  const { currentData, originalArgs, isFetching } = query;
+  useKeptFresh(query);
+
+  // The cache ignores a new place while it is still fetching for the one before.
+  const misplaced = args && originalArgs && !isFetching && placeKey(originalArgs) !== placeKey(args);
+  const fresh = args && currentData?.asked === placeKey(args) ? currentData : undefined;
+  const outdated = fresh && isOutdated(fresh, now);
+  const reload = useEffectEvent(() => query.refetch());
+  useEffect(() => void (misplaced && reload()), [misplaced]);
+  useEffect(() => void (outdated && reload()), [outdated]);
+  return { fresh, error: isFetching ? undefined : query.error };
+}
+
+/** While location is on, the saved city is the one that the position is in. */
+function useCityOfPosition(list: TodayList | undefined) {
+  const dispatch = useAppDispatch();
+  const { cityId } = useMe();
+  const follow = useEffectEvent(({ located, nearestCityId }: TodayList) => {
+    if (located && nearestCityId && nearestCityId !== cityId)
+      void dispatch(savePreferences({ cityId: nearestCityId }, { quietly: true }));
+  });
+  useEffect(() => list && follow(list), [list]);
+}
+
+/** The Today list: the server's answer when there is one, and until then what can be made of the last one. */
+export function useToday(chosen: TodayFilters) {
   const dispatch = useAppDispatch();
   const now = useNow();
   const { cityId, universityId } = useMe();
   const { place, point, status } = usePlace();
-  const kept = useAppSelector((state) => state.saved.lastToday);
+  const kept = useAppSelector(shownToday);
   const [refreshing, setRefreshing] = useState(false);
+  const [fetchPage, paging] = todayApi.useNextPageMutation();
 
-  const myUniversity = filters.myUniversity && universityId !== null;
-  const filtered = myUniversity || filters.types.length > 0;
+  const filters = { ...chosen, myUniversity: chosen.myUniversity && universityId !== null };
+  const { going, friendsGoing, myUniversity, types } = filters;
+  const narrowed = friendsGoing || myUniversity || types.length > 0;
   // A fix usually comes in a moment. Waiting for it saves a call, and a list that would be replaced at once.
-  const awaitingFix = status === 'looking' || (status === 'slow' && kept?.located);
-  const args: TodayArgs | undefined =
-    place && !awaitingFix
-      ? { ...place, type: filters.types.join() || undefined, myUniversity: myUniversity || undefined }
+  const locating = status === 'looking' || status === 'slow';
+  const here = status === 'looking' || (status === 'slow' && kept?.located) ? undefined : place;
+  const narrowedArgs =
+    here && narrowed && !going
+      ? {
+          ...here,
+          type: types.length > 0 ? types : undefined,
+          myUniversity: myUniversity || undefined,
+          friendsGoing: friendsGoing || undefined,
+        }
       : undefined;
 
-  const query = nightsApi.useTodayQuery(args ?? skipToken);
-  const [fetchPage, paging] = nightsApi.useNextPageMutation();
-  const { currentData: fresh, fulfilledTimeStamp, error, isFetching } = query;
-  const reload = async () => void (args && (await query.refetch()));
-  useRefetchOnFocus(reload);
-  useOnChange(Math.floor(now / HOUR_MS), reload);
+  const whole = useServerList(here, now);
+  const narrow = useServerList(narrowedArgs, now);
+  const marks = todayApi.useMyGoingQuery(undefined, { skip: !going && !whole.fresh && !kept });
+  useKeptFresh(marks);
+  useCityOfPosition(whole.fresh);
 
-  const located = point !== undefined;
-  useEffect(() => {
-    if (fresh && fulfilledTimeStamp && !filtered)
-      dispatch(todayLoaded({ today: fresh, located, loadedAt: fulfilledTimeStamp }));
-  }, [fresh, fulfilledTimeStamp, filtered, located, dispatch]);
+  const { fresh, error } = narrowed ? narrow : whole;
+  const last = useAppSelector((state) => narrowedArgs && shownToday(state, narrowedArgs)) ?? kept;
+  const lastFits =
+    last && (last.located ? status !== 'off' || last.nearestCityId === cityId : last.nearestCityId === cityId || point);
+  const list = fresh ?? (lastFits || error ? last : undefined);
+  const city = useCity(list?.nearestCityId ?? cityId);
 
-  const keptFits =
-    kept && (kept.located ? status !== 'off' && status !== 'failed' : kept.today.nearestCityId === cityId);
-  const stopgap = !myUniversity && (keptFits || error) ? kept : undefined;
-  const shown = fresh ? { today: fresh, located, loadedAt: fulfilledTimeStamp } : stopgap;
+  // Without a position, a list of the whole country keeps only what is around the city that it was made in.
+  const isAround = (card: ListedCard) => !list?.located || point || !city || kmBetween(city, card) <= LIMITS.nearbyKm;
+  const source = going ? marks.data : list && cardsOf(list).filter(isAround);
+  const clock = (list ?? kept)?.clock;
 
   return {
-    shown,
-    cards: shown && cardsAt(shown.today, now, ({ type }) => filters.types.length === 0 || filters.types.includes(type)),
-    filtered,
+    cards:
+      source &&
+      sortIntoSections(
+        source.filter((card) => passes(card, filters)),
+        { now, clock, point: going ? undefined : point },
+      ),
+    /** Unknown while the list is still that of an earlier position. */
+    city: point && list && !fresh && !whole.fresh && error ? undefined : city,
+    located: Boolean(point) || locating,
+    loadedAt: clock && Date.parse(clock.now),
+    narrowed,
     /** Only the server's own answer can say that there is nothing on. */
-    confirmed: Boolean(fresh) && !error,
-    error: isFetching ? undefined : error,
+    confirmed: going ? marks.isSuccess : Boolean(fresh) && !error,
+    error: going ? (marks.isFetching ? undefined : marks.error) : error,
     refreshing,
-    pagingSection: paging.isLoading ? paging.originalArgs?.section : undefined,
-    hasMore: (section: Section) => Boolean(fresh?.[section].nextCursor),
+    pagingSection: paging.isLoading ? paging.originalArgs?.scope : undefined,
+    hasMore: (section: Section) => !going && Boolean(fresh?.[section].nextCursor),
 
     async refresh() {
       setRefreshing(true);
       if (status !== 'off') void dispatch(locate('again'));
-      await reload();
+      dispatch(api.util.invalidateTags(['Lists']));
+      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
       setRefreshing(false);
     },
 
-    async loadMore(section: Section) {
-      const cursor = fresh?.[section].nextCursor;
+    async loadMore(scope: Section) {
+      const args = narrowedArgs ?? here;
+      const cursor = fresh?.[scope].nextCursor;
       if (!args || !cursor) return;
-      const page = await fetchPage({ args, section, cursor });
+      const page = await fetchPage({ ...args, scope, cursor, limit: LIMITS.page.max });
       if (!page.data) return void dispatch(showRefusal(page.error));
       dispatch(
-        nightsApi.util.updateQueryData(
+        todayApi.util.updateQueryData(
           'today',
           args,
-          (today) => void (today[section].nextCursor === cursor && appendPage(today[section], page.data)),
+          (today) => void (today[scope].nextCursor === cursor && appendPage(today[scope], page.data)),
         ),
       );
     },
   };
-}
-
-// The server sorts nights into Tonight and Weekend anew at midnight, which is on the hour in every zone.
-function useOnChange(value: number, handler: () => unknown) {
-  const seen = useRef(value);
-  const onChange = useEffectEvent(handler);
-  useEffect(() => {
-    if (seen.current !== value) onChange();
-    seen.current = value;
-  }, [value]);
 }

@@ -3,11 +3,12 @@ import { useLinkingURL } from 'expo-linking';
 import { useState } from 'react';
 import { Screen } from '@/components/ui/screen';
 import { Pending } from '@/components/ui/states';
-import { MeContext } from '@/hooks/use-me';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useAppSelector } from '@/hooks/use-store';
 import { WelcomeScreen } from '@/screens/welcome';
 import { accountApi } from '@/services/api/account';
 import { catalogApi } from '@/services/api/catalog';
+import { selectMe } from '@/services/profile';
 import { isSignInLink } from '@/services/sign-in';
 import { deferred } from './deferred';
 import { MainNavigator } from './main-navigator';
@@ -28,7 +29,8 @@ export function Entrance() {
 function SignedIn({ link }: { link: string | null }) {
   const query = accountApi.useMeQuery();
   catalogApi.useCitiesQuery();
-  const me = useAppSelector((state) => state.saved.me);
+  const me = useAppSelector(selectMe);
+  useKeptFresh(query);
 
   if (!me) {
     return (
@@ -38,5 +40,5 @@ function SignedIn({ link }: { link: string | null }) {
     );
   }
   const ready = me.onboarded && (me.locationEnabled || me.cityId !== null);
-  return <MeContext value={me}>{ready ? <MainNavigator link={link} /> : <OnboardingScreen />}</MeContext>;
+  return ready ? <MainNavigator link={link} /> : <OnboardingScreen />;
 }

@@ -4,11 +4,15 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useLocating } from '@/hooks/use-locating';
 import { usePushes } from '@/hooks/use-pushes';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { NightScreen } from '@/screens/night';
 import { TodayScreen } from '@/screens/today';
+import { accountApi } from '@/services/api/account';
+import { catalogApi } from '@/services/api/catalog';
+import { friendsApi } from '@/services/api/friends';
 import { connectLive } from '@/services/live';
 import { usePalette, useWide } from '@/styles/theme';
 import { deferred, preloadBundles } from './deferred';
@@ -24,6 +28,7 @@ const MapScreen = deferred('map', 'MapScreen');
 const ArtistsScreen = deferred('screens', 'ArtistsScreen');
 const ArtistScreen = deferred('screens', 'ArtistScreen');
 const ProfileScreen = deferred('screens', 'ProfileScreen');
+const SearchScreen = deferred('screens', 'SearchScreen');
 const MyNightsScreen = deferred('screens', 'MyNightsScreen');
 const EditorScreen = deferred('screens', 'EditorScreen');
 const ModerationScreen = deferred('screens', 'ModerationScreen');
@@ -52,6 +57,10 @@ export function MainNavigator({ link }: { link: string | null }) {
   const token = useAppSelector((state) => state.session.token);
   const { page } = usePalette();
   useLocating();
+  // Held here, outside any screen, so that the badges and names stay current and the device has a copy.
+  useKeptFresh(friendsApi.useFriendsQuery());
+  useKeptFresh(accountApi.useAlertsInfiniteQuery());
+  catalogApi.useUniversitiesQuery();
   useEffect(() => (token ? dispatch(connectLive(token)) : undefined), [token, dispatch]);
   useEffect(() => {
     if (Platform.OS !== 'web') return;
@@ -69,6 +78,7 @@ export function MainNavigator({ link }: { link: string | null }) {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Night" component={NightScreen} />
         <Stack.Screen name="Artist" component={ArtistScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="MyNights" component={MyNightsScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />

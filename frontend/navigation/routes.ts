@@ -17,7 +17,9 @@ export type StackRoutes = {
   Night: { id: string; date?: string };
   Artist: { id: string };
   MyNights: undefined;
-  Editor: { id?: string } | undefined;
+  Search: undefined;
+  /** `copyOf` starts a new night from that one. */
+  Editor: { id?: string; date?: string; copyOf?: string } | undefined;
   Moderation: undefined;
   Privacy: undefined;
 };
@@ -40,6 +42,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Tabs: { screens: { Today: '', Map: 'map', Artists: 'artists', Profile: 'profile/:part?' } },
       Night: 'nights/:id',
       Artist: 'artists/:id',
+      Search: 'search',
       MyNights: 'my-nights',
       Editor: 'editor/:id?',
       Moderation: 'moderation',

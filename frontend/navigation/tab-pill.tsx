@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/chips';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Words } from '@/components/ui/text';
-import { friendsApi } from '@/services/api/friends';
+import { useWaiting } from '@/hooks/use-waiting';
 import { GUTTER, RADII, themedStyles } from '@/styles/theme';
 import type { TabRoutes } from './routes';
 
@@ -20,7 +20,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps & { wide: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const requests = friendsApi.useFriendsQuery().data?.incoming.length ?? 0;
+  const { requests, alerts } = useWaiting();
+  const waiting = [
+    requests > 0 && t('tabs.requests', { count: requests }),
+    alerts > 0 && t('tabs.alerts', { count: alerts }),
+  ];
 
   return (
     <View
@@ -34,7 +38,7 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
       {state.routes.map((route, at) => {
         const name = route.name as keyof TabRoutes;
         const selected = at === state.index;
-        const count = name === 'Profile' ? requests : 0;
+        const count = name === 'Profile' ? requests + alerts : 0;
         const title = t(`tabs.${name}`);
         const tone = selected ? 'onChrome' : 'onChromeHint';
         return (
@@ -42,7 +46,7 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
             key={name}
             role="tab"
             aria-selected={selected}
-            label={count > 0 ? t('tabs.withRequests', { tab: title, count }) : title}
+            label={count > 0 ? [title, ...waiting].filter(Boolean).join(', ') : title}
             onPress={() => navigation.navigate(name, route.params)}
             style={[styles.tab, wide ? styles.railTab : styles.pillTab, selected && styles.selected]}
           >

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FollowButton } from '@/components/artists/follow-button';
-import { NightCard } from '@/components/nights/night-card';
-import { PagedList } from '@/components/ui/paged-list';
+import { NightList } from '@/components/nights/night-list';
 import { Screen } from '@/components/ui/screen';
 import { Notice } from '@/components/ui/states';
 import { usePlace } from '@/hooks/use-place';
@@ -11,14 +10,13 @@ import { artistsApi } from '@/services/api/artists';
 export function ArtistScreen({ route }: ScreenProps<'Artist'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const { currentData: artist } = artistsApi.useArtistQuery(id);
+  const { currentData: artist } = artistsApi.useArtistQuery({ id });
   const nights = artistsApi.useArtistNightsInfiniteQuery({ id, ...usePlace().place });
   return (
     <Screen title={artist?.name ?? t('tabs.Artists')}>
-      <PagedList
+      <NightList
         query={nights}
         header={artist && <FollowButton artist={artist} />}
-        renderItem={(card) => <NightCard card={card} nameCity />}
         empty={<Notice icon="musical-notes" text={t('artists.noNights')} />}
       />
     </Screen>

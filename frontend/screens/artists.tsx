@@ -28,7 +28,9 @@ export function ArtistsScreen() {
       />
       <PagedList
         query={query}
-        header={<SearchField label={t('artists.search')} {...search.input} />}
+        header={
+          <SearchField label={t('artists.search')} placeholder={t('artists.searchPlaceholder')} {...search.input} />
+        }
         empty={<Notice icon="musical-notes" text={search.query ? t('common.noMatches') : emptyText} />}
         renderItem={(artist) => (
           <CardRow

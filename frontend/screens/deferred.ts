@@ -7,3 +7,4 @@ export { MyNightsScreen } from './my-nights';
 export { OnboardingScreen } from './onboarding';
 export { PrivacyScreen } from './privacy';
 export { ProfileScreen } from './profile';
+export { SearchScreen } from './search';

@@ -1,55 +1,29 @@
-import type { NightSummary } from '@nightlife/contract';
+import type { NightGroup } from '@nightlife/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { PosterCard } from '@/components/nights/poster-card';
+import { SectionList } from 'react-native';
+import { OwnNightCard } from '@/components/editor/own-night-card';
 import { Button } from '@/components/ui/button';
-import { Badge } from '@/components/ui/chips';
-import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { Notice } from '@/components/ui/states';
-import { Words } from '@/components/ui/text';
-import { useNow } from '@/hooks/use-now';
+import { Notice, Pending } from '@/components/ui/states';
+import { Heading } from '@/components/ui/text';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useOffline } from '@/hooks/use-store';
 import type { ScreenProps } from '@/navigation/routes';
 import { organizingApi } from '@/services/api/organizing';
 import { layout } from '@/styles/theme';
-import { startText } from '@/utils/night-text';
 
-const FILLS = { published: 'action', hidden: 'banner', draft: 'highlight', past: 'tint', deleted: 'tint' } as const;
-
-function OwnNightCard({ night, onPress }: { night: NightSummary; onPress: () => void }) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const { title, localStart, timeZone, venueName, status, endAt } = night;
-  const standing = status === 'published' && Date.parse(endAt!) <= now ? 'past' : status;
-  const where = [localStart && startText(t, { localStart, timeZone }), venueName].filter(Boolean).join(' · ');
-  const going = t('night.going', { count: night.goingCount });
-  return (
-    <PosterCard
-      thumbnailUrl={night.thumbnailUrl}
-      label={[title, where, t(`status.${standing}`), going]}
-      onPress={onPress}
-    >
-      <Words size="heading" numberOfLines={2}>
-        {title}
-      </Words>
-      {where !== '' && (
-        <Words size="detail" tone="hint">
-          {where}
-        </Words>
-      )}
-      <View style={layout.wrap}>
-        <Badge text={t(`status.${standing}`)} fill={FILLS[standing]} />
-        <Words size="detail">{going}</Words>
-      </View>
-    </PosterCard>
-  );
+function useGroup(group: NightGroup) {
+  const query = organizingApi.useMyNightsInfiniteQuery({ group });
+  useKeptFresh(query);
+  return { key: group, group, query, data: query.currentData?.pages.flatMap(({ items }) => items) ?? [] };
 }
 
 export function MyNightsScreen({ navigation }: ScreenProps<'MyNights'>) {
   const { t } = useTranslation();
   const offline = useOffline();
-  const query = organizingApi.useMyNightsInfiniteQuery();
+  const groups = [useGroup('drafts'), useGroup('upcoming'), useGroup('past')];
+  const unloaded = groups.find(({ query }) => !query.currentData)?.query;
+  const retry = () => groups.forEach(({ query }) => query.refetch());
   return (
     <Screen
       title={t('profile.myNights')}
@@ -62,12 +36,30 @@ export function MyNightsScreen({ navigation }: ScreenProps<'MyNights'>) {
         />
       }
     >
-      <PagedList
-        query={query}
-        renderItem={(night) => (
-          <OwnNightCard night={night} onPress={() => navigation.navigate('Editor', { id: night.id })} />
-        )}
-        empty={<Notice icon="calendar-outline" text={t('editor.noNights')} />}
+      <SectionList
+        sections={unloaded ? [] : groups.filter(({ data }) => data.length > 0)}
+        renderItem={({ item, section }) => <OwnNightCard night={item} group={section.group} />}
+        renderSectionHeader={({ section }) => <Heading tone="action">{t(`editor.groups.${section.group}`)}</Heading>}
+        renderSectionFooter={({ section: { query } }) =>
+          query.hasNextPage ? (
+            <Button
+              title={t('common.showMore')}
+              look="outlined"
+              busy={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
+          ) : null
+        }
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        contentContainerStyle={[layout.column, layout.padded, { gap: 4 }]}
+        ListEmptyComponent={
+          unloaded ? (
+            <Pending query={{ ...unloaded, refetch: retry }} />
+          ) : (
+            <Notice icon="calendar-outline" text={t('editor.noNights')} />
+          )
+        }
       />
     </Screen>
   );

@@ -1,32 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { FollowButton } from '@/components/artists/follow-button';
+import { DatesPanel } from '@/components/nights/dates-panel';
 import { GoingBar } from '@/components/nights/going-bar';
+import { MissingNight } from '@/components/nights/missing-night';
 import { CrowdPanel, NightHeadline, VenuePanel } from '@/components/nights/night-panels';
 import { ReportButton } from '@/components/nights/report-button';
 import { Button } from '@/components/ui/button';
 import { Panel, Row } from '@/components/ui/rows';
 import { Page, Screen } from '@/components/ui/screen';
-import { Banner, Notice, Pending } from '@/components/ui/states';
+import { Banner, Pending } from '@/components/ui/states';
 import { useNight } from '@/hooks/use-night';
+import { useNow } from '@/hooks/use-now';
 import { useOffline } from '@/hooks/use-store';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function NightScreen({ route: { params }, navigation }: ScreenProps<'Night'>) {
   const { t } = useTranslation();
+  const now = useNow();
   const offline = useOffline();
   const { query, night, missing, whole, loadedAt } = useNight(params.id, params.date);
+  const showDate = (date: string) => navigation.setParams({ date });
   if (!night)
     return (
       <Screen title={t('night.title')}>
-        {missing ? <Notice icon="moon" text={t('night.missing')} /> : <Pending query={query} />}
+        {missing ? <MissingNight {...params} onOpen={showDate} /> : <Pending query={query} />}
       </Screen>
     );
 
+  const ended = Date.parse(night.endAt!) <= now;
   const published = night.status === 'published';
-  const own = night.universityIds !== undefined;
+  const { own } = night;
   return (
     <Screen title={t('night.title')} loadedAt={loadedAt} footer={published && <GoingBar night={night} />}>
-      <Page>
+      <Page key={night.sequence}>
         {!published && <Banner text={t(night.status === 'hidden' ? 'status.hiddenWhy' : 'status.draft')} />}
         <NightHeadline night={night} />
         <CrowdPanel night={night} whole={whole} />
@@ -45,6 +51,7 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
             ))}
           </Panel>
         )}
+        {night.hasOtherDates && <DatesPanel night={night} onOpen={showDate} />}
         {!whole && !offline && <Pending query={query} />}
         {own && (
           <Button
@@ -52,7 +59,12 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
             icon="create-outline"
             look="outlined"
             disabled={offline}
-            onPress={() => navigation.navigate('Editor', { id: night.id })}
+            onPress={() =>
+              navigation.navigate('Editor', {
+                id: night.id,
+                date: ended ? undefined : (night.occurrenceDate ?? undefined),
+              })
+            }
           />
         )}
         {whole && published && !own && <ReportButton nightId={night.id} />}

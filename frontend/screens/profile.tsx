@@ -7,13 +7,13 @@ import { LevelPanel } from '@/components/profile/level-panel';
 import { AlertSettingsPanel, SettingsPanel } from '@/components/profile/settings-panels';
 import { ChipChoice } from '@/components/ui/chips';
 import { Page, Screen } from '@/components/ui/screen';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { useWaiting } from '@/hooks/use-waiting';
 import type { ProfilePart, TabRoutes } from '@/navigation/routes';
 import { accountApi } from '@/services/api/account';
-import { friendsApi } from '@/services/api/friends';
 
 function YouPart() {
-  useRefetchOnFocus(accountApi.useMeQuery().refetch);
+  useKeptFresh(accountApi.useMeQuery());
   return (
     <Page>
       <LevelPanel />
@@ -28,13 +28,13 @@ function YouPart() {
 
 export function ProfileScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Profile'>) {
   const { t } = useTranslation();
-  const requests = friendsApi.useFriendsQuery().data?.incoming.length;
+  const { requests, alerts } = useWaiting();
   const asked = route.params?.part;
   const part: ProfilePart = asked === 'friends' || asked === 'alerts' ? asked : 'you';
   const options = {
     you: t('profile.you'),
     friends: requests ? t('profile.friendsWithRequests', { count: requests }) : t('profile.friends'),
-    alerts: t('profile.alerts'),
+    alerts: alerts ? t('profile.alertsWithNew', { count: alerts }) : t('profile.alerts'),
   };
   return (
     <Screen kind="tab" title={t('tabs.Profile')}>

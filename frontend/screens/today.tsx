@@ -1,5 +1,5 @@
 import { kmBetween } from '@nightlife/contract/distance';
-import { LIMITS } from '@nightlife/contract/vocabulary';
+import { LIMITS, SECTIONS } from '@nightlife/contract/vocabulary';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,44 +13,41 @@ import { TodayList } from '@/components/today/today-list';
 import { Button, IconButton } from '@/components/ui/button';
 import { BannerSlot, Page, Screen } from '@/components/ui/screen';
 import { Banner, Failure, Notice } from '@/components/ui/states';
-import { useCity, useMe } from '@/hooks/use-me';
 import { usePlace } from '@/hooks/use-place';
 import { useOffline } from '@/hooks/use-store';
 import { useToday, type TodayFilters } from '@/hooks/use-today';
-import { isFar } from '@/utils/today-rows';
+import { hasNear } from '@/utils/today-rows';
 
-const NO_FILTERS: TodayFilters = { types: [], myUniversity: false };
+const NO_FILTERS: TodayFilters = { going: false, friendsGoing: false, myUniversity: false, types: [] };
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const offline = useOffline();
-  const me = useMe();
   const { point, status, fault, mustChoose } = usePlace();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [choosing, setChoosing] = useState(false);
   const today = useToday(filters);
-  const { shown, cards, confirmed, error } = today;
+  const { cards, city, confirmed, error } = today;
 
-  const city = useCity(shown?.today.nearestCityId ?? me.cityId);
   const outOfReach = Boolean(point && city && kmBetween(point, city) > LIMITS.nearbyKm);
-  const everyCard = Object.values(cards ?? {}).flat();
+  const anyCard = Boolean(cards && SECTIONS.some((section) => cards[section].length > 0));
 
   function emptyNotice() {
-    if (!confirmed || !city || everyCard.some((card) => !isFar(card))) return null;
-    if (today.filtered) {
+    if (!cards || hasNear(cards)) return null;
+    if (!confirmed)
+      return offline && !anyCard ? <Notice icon="cloud-offline-outline" text={t('today.nothingKept')} /> : null;
+    if (today.narrowed || filters.going) {
       return (
-        <Notice icon="moon" text={t('today.emptyFiltered')}>
+        <Notice icon="moon" text={t(today.narrowed ? 'today.emptyFiltered' : 'today.noMarks')}>
           <Button title={t('today.clearFilters')} look="outlined" onPress={() => setFilters(NO_FILTERS)} />
         </Notice>
       );
     }
+    if (!city) return null;
     return (
-      <Notice
-        icon="moon"
-        text={t(outOfReach && everyCard.length > 0 ? 'today.outOfReach' : 'today.empty', { city: city.name })}
-      >
+      <Notice icon="moon" text={t(outOfReach && anyCard ? 'today.outOfReach' : 'today.empty', { city: city.name })}>
         <Button title={t('today.openMap')} icon="map" onPress={() => navigation.navigate('Tabs', { screen: 'Map' })} />
         <Button title={t('today.changeCity')} look="outlined" onPress={() => setChoosing(true)} />
       </Notice>
@@ -62,13 +59,19 @@ export function TodayScreen() {
     <Screen
       kind="tab"
       title={t('tabs.Today')}
-      loadedAt={shown?.loadedAt}
+      loadedAt={today.loadedAt}
       headerEnd={
         <>
           <PlaceButton
-            located={shown?.located ?? (status !== 'off' && !fault)}
+            located={today.located}
             cityName={outOfReach ? undefined : city?.name}
             onPress={() => setChoosing(true)}
+          />
+          <IconButton
+            icon="search"
+            tone="onChrome"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
           />
           {/* Browsers have no pull to refresh. */}
           {Platform.OS === 'web' && (
@@ -94,8 +97,16 @@ export function TodayScreen() {
         </BannerSlot>
       )}
       <FilterChips filters={filters} onChange={setFilters} />
-      {cards && (confirmed || everyCard.length > 0) ? (
-        <TodayList today={today} cards={cards} unfolded={outOfReach} header={(!offline && failure) || emptyNotice()} />
+      {cards && (confirmed || anyCard || offline) ? (
+        <TodayList
+          // Another list starts at its top.
+          key={JSON.stringify([filters, today.located || city?.id])}
+          marksOnly={filters.going}
+          today={today}
+          cards={cards}
+          unfolded={outOfReach}
+          header={(!offline && failure) || emptyNotice()}
+        />
       ) : (
         <Page>{failure ?? <CardPlaceholders />}</Page>
       )}

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import type { Store } from '@/store/store';
 import { accountApi } from './api/account';
 import { api, TOPICS } from './api/base';
+import { asRefusal } from './refusals';
 
 const RECHECK_MS = 3000;
 
@@ -41,4 +42,24 @@ export function watchConnection({ dispatch, getState, subscribe }: Store): () =>
     stopReturns();
     unsubscribe();
   };
+}
+
+const MOST_ATTEMPTS = 3;
+
+/** Sends a change that is safe to repeat until the server answers it, since no answer does not mean that it failed. */
+export async function untilAnswered<Outcome extends { error?: unknown }>(
+  store: Pick<Store, 'getState' | 'subscribe'>,
+  send: () => Promise<Outcome>,
+  stillWanted: () => boolean,
+): Promise<Outcome> {
+  for (let attempt = 1; ; attempt++) {
+    const outcome = await send();
+    if (attempt === MOST_ATTEMPTS || asRefusal(outcome.error).code !== 'offline') return outcome;
+    await new Promise<void>((resume) => {
+      const check = () => void (store.getState().notices.offline || (stop(), resume()));
+      const stop = store.subscribe(check);
+      check();
+    });
+    if (!stillWanted()) return outcome;
+  }
 }

@@ -2,7 +2,7 @@ import type { Point } from '@nightlife/contract/distance';
 import * as Location from 'expo-location';
 import type { LocationFault } from '@/store/position';
 
-export const FIX_PATIENCE_MS = 10_000;
+export const FIX_TIMEOUT_MS = 10_000;
 
 /** One reading of where the device is. It may never settle, so the caller keeps the time. */
 export async function readPosition({

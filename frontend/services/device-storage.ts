@@ -1,11 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { SavedState } from '@/store/saved';
 import { readSecret, removeSecret, writeSecret } from './secrets';
 
 const TOKEN = 'session-token';
-const PARTS = ['me', 'cities', 'pins', 'lastToday'] as const satisfies (keyof SavedState)[];
 const PREFIX = 'saved:';
 
 // Named after the session, so that one account can never read another's, even if clearing them failed.
@@ -14,23 +12,18 @@ const keyOf = (token: string, part: string) =>
 
 export const storeToken = (token: string) => writeSecret(TOKEN, token);
 
-/** A token that cannot be read is no token, and a copy that cannot be read is no copy. */
-export async function restoreSession(): Promise<{ token: string; saved: SavedState } | undefined> {
-  const token = await readSecret(TOKEN).catch(() => null);
-  if (!token) return undefined;
-  const read = (part: string) =>
-    AsyncStorage.getItem(keyOf(token, part))
-      .then((json) => [part, JSON.parse(json ?? 'null') ?? undefined])
-      .catch(() => [part]);
-  return { token, saved: Object.fromEntries(await Promise.all(PARTS.map(read))) };
-}
+/** A token that cannot be read is no token. */
+export const restoreToken = () => readSecret(TOKEN).catch(() => null);
 
-export function storeChangedParts(token: string, saved: SavedState, before: SavedState) {
-  const changed = PARTS.filter((part) => saved[part] && saved[part] !== before[part]);
-  return Promise.allSettled(
-    changed.map((part) => AsyncStorage.setItem(keyOf(token, part), JSON.stringify(saved[part]))),
-  );
-}
+/** A copy that cannot be read is no copy. */
+export const readPart = (token: string, part: string): Promise<unknown> =>
+  AsyncStorage.getItem(keyOf(token, part))
+    .then((json) => JSON.parse(json ?? 'null') as unknown)
+    .catch(() => null);
+
+/** A device that is full keeps its older copy. */
+export const writePart = (token: string, part: string, json: string) =>
+  AsyncStorage.setItem(keyOf(token, part), json).catch(() => {});
 
 export async function forgetSession() {
   const clearSaved = async () =>

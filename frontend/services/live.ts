@@ -1,12 +1,12 @@
 import type { ClientEvents, GoingUpdate, ServerEvents } from '@nightlife/contract';
 import { LIMITS } from '@nightlife/contract/vocabulary';
 import { io, type Socket } from 'socket.io-client';
+import { countsHeard } from '@/store/counts';
 import type { Thunk } from '@/store/store';
 import { occurrenceKey } from '@/utils/occurrence-key';
 import { api } from './api/base';
 import { FRIENDSHIP_TOPICS } from './api/friends';
 import { checkServer, onReturnToApp, refreshEverything } from './connection';
-import { patchCounts } from './counts';
 import { SERVER_URL } from './server-address';
 
 const LONGEST_WAIT_MS = 20_000;
@@ -21,6 +21,9 @@ export function watchNights(nightIds: string[]) {
   sendWatch();
 }
 
+/** Asks for the present counts of the watched nights. */
+export const watchAgain = () => sendWatch();
+
 /** Keeps a socket open for this session. Returns the function that closes it. */
 export const connectLive =
   (token: string): Thunk<() => void> =>
@@ -32,7 +35,7 @@ export const connectLive =
       reconnectionDelayMax: LONGEST_WAIT_MS,
     });
     let mayHaveMissed = false;
-    let refusals = 0;
+    let failedAttempts = 0;
     let retry: ReturnType<typeof setTimeout> | undefined;
     let rewatch: typeof retry;
 
@@ -40,14 +43,8 @@ export const connectLive =
       const { pendingMarks } = getState();
       // A count may or may not include a tap that is still on its way.
       const settled = updates.filter((update) => !(occurrenceKey({ id: update.nightId, ...update }) in pendingMarks));
-      dispatch(
-        patchCounts(
-          settled.map(({ count, universityCount, ...occurrence }) => ({
-            ...occurrence,
-            counts: { goingCount: count, universityCount },
-          })),
-        ),
-      );
+      const heard = settled.map(({ count, ...update }) => ({ ...update, goingCount: count }));
+      if (heard.length > 0) dispatch(countsHeard({ updates: heard, at: performance.now() }));
     }
 
     function lost() {
@@ -56,7 +53,7 @@ export const connectLive =
       // Socket.IO retries only a broken connection, not one that the server refused or ended. /me tells if we are signed out.
       dispatch(api.util.invalidateTags(['Me']));
       clearTimeout(retry);
-      retry = setTimeout(() => socket.connect(), Math.min(1000 * 2 ** refusals++, LONGEST_WAIT_MS));
+      retry = setTimeout(() => socket.connect(), Math.min(1000 * 2 ** failedAttempts++, LONGEST_WAIT_MS));
     }
 
     sendWatch = () => {
@@ -69,7 +66,7 @@ export const connectLive =
       });
     };
     socket.on('connect', () => {
-      refusals = 0;
+      failedAttempts = 0;
       sendWatch();
       if (mayHaveMissed) dispatch(refreshEverything());
     });
@@ -81,6 +78,7 @@ export const connectLive =
     });
     socket.on('going:update', (update) => apply([update]));
     socket.on('going:friends', ({ nightId }) => {
+      dispatch(api.util.invalidateTags(['Alerts']));
       if (watched.includes(nightId)) dispatch(api.util.invalidateTags(['Lists', { type: 'Night', id: nightId }]));
     });
     socket.on('friend:request', () => dispatch(api.util.invalidateTags(['Friends', 'Alerts'])));

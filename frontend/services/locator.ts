@@ -1,7 +1,7 @@
 import { kmBetween } from '@nightlife/contract/distance';
 import { positionChanged, type LocationFault } from '@/store/position';
 import type { Thunk } from '@/store/store';
-import { FIX_PATIENCE_MS, isPermissionOpen, readPosition } from './device-position';
+import { FIX_TIMEOUT_MS, isPermissionOpen, readPosition } from './device-position';
 import { savePreferences } from './profile';
 
 const SLOW_AFTER_MS = 1500;
@@ -40,7 +40,7 @@ export const locate =
     if (reason !== 'again') {
       dispatch(positionChanged({ status: 'looking' }));
       timers.push(setTimeout(() => isWaiting() && dispatch(positionChanged({ status: 'slow' })), SLOW_AFTER_MS));
-      timers.push(setTimeout(() => isWaiting() && fail('noFix'), FIX_PATIENCE_MS));
+      timers.push(setTimeout(() => isWaiting() && fail('noFix'), FIX_TIMEOUT_MS));
     }
     const reading = await readPosition({
       ask: reason === 'asked' || (reason === 'start' && (await isPermissionOpen())),

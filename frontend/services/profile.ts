@@ -1,27 +1,36 @@
 import type { Me, ProfileChanges } from '@nightlife/contract';
-import { profileEdited } from '@/store/saved';
-import type { Thunk } from '@/store/store';
+import { createSelector } from '@reduxjs/toolkit';
+import { profileChangeSettled, profileChangeWanted } from '@/store/pending-profile';
+import type { RootState, Thunk } from '@/store/store';
 import { accountApi } from './api/account';
 import { showRefusal } from './refusals';
 
-export type Preferences = Partial<Pick<Me, 'cityId' | 'universityId' | 'locationEnabled' | 'alerts'>> & ProfileChanges;
+const selectAnswer = accountApi.endpoints.me.select();
+
+export const selectMe = createSelector(
+  [(state: RootState) => selectAnswer(state).data, (state: RootState) => state.pendingProfile],
+  (me, pending) =>
+    me &&
+    pending.reduce<Me>(
+      (shown, changes) => ({ ...shown, ...changes, alerts: { ...shown.alerts, ...changes.alerts } }),
+      me,
+    ),
+);
 
 let lastSave: Promise<unknown> = Promise.resolve();
 
-/** Shows a change at once, and takes it back with a message if the server refuses. Changes are sent in order. */
+/** Shows a change until the server has answered, so a refusal has nothing to undo. Changes are sent in order. */
 export const savePreferences =
-  (changes: Preferences, { quietly = false } = {}): Thunk<Promise<unknown>> =>
+  (changes: ProfileChanges, { quietly = false } = {}): Thunk<Promise<unknown>> =>
   (dispatch, getState) => {
-    const {
-      saved: { me: before },
-      session,
-    } = getState();
-    dispatch(profileEdited(changes));
+    const { token } = getState().session;
+    const isSameSession = () => getState().session.token === token;
+    dispatch(profileChangeWanted(changes));
     return (lastSave = lastSave.then(async () => {
-      if (getState().session.token !== session.token) return;
-      const { error } = await dispatch(accountApi.endpoints.updateMe.initiate(changes));
-      if (!error || quietly || !before || getState().session.token !== session.token) return;
-      dispatch(profileEdited(before));
-      dispatch(showRefusal(error));
+      if (!isSameSession()) return;
+      const { error } = await dispatch(accountApi.endpoints.updateMe.initiate({ body: changes }));
+      if (!isSameSession()) return;
+      dispatch(profileChangeSettled());
+      if (error && !quietly) dispatch(showRefusal(error));
     }));
   };

@@ -1,3 +1,4 @@
+import type { Route } from '@nightlife/contract';
 import { API_PREFIX } from '@nightlife/contract/vocabulary';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -8,10 +9,5 @@ const usual = Platform.OS === 'web' ? window.location.origin : `http://${hostUri
 
 export const SERVER_URL = new URL(typeof extra?.apiUrl === 'string' ? extra.apiUrl : usual).origin;
 
-export type QueryParams = Record<string, string | number | boolean | null | undefined>;
-
-export function apiUrl(path: string, params: QueryParams = {}): string {
-  const given = Object.entries(params).filter(([, value]) => value !== undefined && value !== null);
-  const query = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
-  return `${SERVER_URL}${API_PREFIX}${path}${query && '?'}${query}`;
-}
+/** The address of a route that is not called through the cache. */
+export const apiUrl = (route: Route) => SERVER_URL + API_PREFIX + route.split(' ')[1]!;

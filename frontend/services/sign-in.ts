@@ -1,3 +1,4 @@
+import type { SignInRequest } from '@nightlife/contract';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { fromByteArray } from 'base64-js';
@@ -38,12 +39,13 @@ export const beginSignIn = (): Thunk<Promise<void>> => async (dispatch) => {
   await writeSecret(ATTEMPT, JSON.stringify(attempt));
 
   const returnTo = createURL('auth');
-  const page = apiUrl('/auth/sign-in', {
+  const request: SignInRequest = {
     redirect_uri: returnTo,
     state: attempt.state,
     code_challenge: challengeFor(attempt.verifier),
     lang: i18n.language,
-  });
+  };
+  const page = `${apiUrl('GET /auth/sign-in')}?${new URLSearchParams(request)}`;
   // Where pop-ups are blocked, the page opens in place and the app starts again at the link that it sends back.
   const result = await openAuthSessionAsync(page, returnTo).catch(() => leaveFor(page));
   if (result?.type === 'success') await dispatch(finishSignIn(result.url));
@@ -63,7 +65,9 @@ export const finishSignIn =
     showPath(attempt.path);
 
     const grant = { code: params.get('code') ?? '', codeVerifier: attempt.verifier };
-    const { token } = await dispatch(accountApi.endpoints.openSession.initiate(grant, { track: false })).unwrap();
+    const { token } = await dispatch(
+      accountApi.endpoints.openSession.initiate({ body: grant }, { track: false }),
+    ).unwrap();
     await storeToken(token);
     dispatch(sessionBegan(token));
   };
@@ -71,7 +75,7 @@ export const finishSignIn =
 /** Signs out here at once, and tells the server if it can be reached. */
 export const signOut = (): Thunk => (dispatch, getState) => {
   const headers = { authorization: `Bearer ${getState().session.token}` };
-  fetch(apiUrl('/auth/session'), { method: 'DELETE', headers }).catch(() => {});
+  fetch(apiUrl('DELETE /auth/session'), { method: 'DELETE', headers }).catch(() => {});
   dispatch(sessionEnded());
   showPath('/');
 };

@@ -1,5 +1,6 @@
 import { PALETTES, type Palette } from '@nightlife/contract/palette';
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 export type { Palette };
 
@@ -28,7 +29,10 @@ export const layout = StyleSheet.create({
   centred: { textAlign: 'center' },
 });
 
-const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+/** Given once at the root: React Native's own hook adds a listener for each line of text that asks. */
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+
+const useScheme = () => useContext(SchemeContext);
 
 export const useWide = () => useWindowDimensions().width >= 768;
 

@@ -25,6 +25,10 @@ export const CARD = {
   localEnd: '2027-01-15T05:00',
   timeZone: 'Europe/Lisbon',
   weekly: false,
+  weeklyOn: null,
+  sequence: 0,
+  friendIds: [],
+  myUniversity: false,
   distanceKm: null,
   goingCount: 2,
   universityCount: null,
@@ -74,6 +78,8 @@ export function setUpPhone() {
       'POST /auth/session': () => ({ token: 'new token' }),
       'GET /me': () => me,
       'PATCH /me': (changes) => Object.assign(me, changes),
+      'GET /me/going': () => (card.going ? page(card) : page()),
+      'GET /notifications': () => page(),
       'GET /me/nights': () => page(),
       'GET /cities': () => page({ id: 'coimbra', name: 'Coimbra', lat: 40.2, lng: -8.42, timeZone: 'Europe/Lisbon' }),
       'GET /universities': () => page(),
@@ -83,7 +89,9 @@ export function setUpPhone() {
         later: page(),
         tonight: page(card),
         weekend: page(),
+        upcoming: page(),
         nearestCityId: 'coimbra',
+        clock: { now: new Date().toISOString(), utcOffsets: { 'Europe/Lisbon': 0 } },
       }),
       'GET /nights/pins': () => page(card),
       'GET /nights/night-1': () => ({
@@ -99,12 +107,18 @@ export function setUpPhone() {
     Object.assign(phone, { system, keychain, me, card, answers, calls: [], sockets: [] });
     phone.callsTo = (route) => phone.calls.filter((call) => call.route === route);
 
-    global.fetch = async (url, { method = 'GET', body } = {}) => {
-      const { pathname, search } = new URL(url);
-      const call = { route: `${method} ${pathname.replace('/api/v1', '')}`, search, body: body && JSON.parse(body) };
+    global.fetch = async (request) => {
+      const { pathname, search } = new URL(request.url);
+      const body = await request.text();
+      const call = {
+        route: `${request.method} ${pathname.replace('/api/v1', '')}`,
+        search,
+        body: body && JSON.parse(body),
+      };
       phone.calls.push(call);
       const json = JSON.stringify(answers[call.route](call.body));
-      return { ok: true, status: 200, json: async () => JSON.parse(json) };
+      const response = { ok: true, status: 200, text: async () => json, clone: () => response };
+      return response;
     };
     io.mockImplementation(() => {
       const socket = Object.assign(new EventEmitter(), {
@@ -141,6 +155,7 @@ export function setUpPhone() {
     await act(async () => void emitter.emit(...event));
     await phone.wait();
   };
+  phone.cutNetwork = () => Object.keys(phone.answers).forEach((route) => delete phone.answers[route]);
   phone.start = async () => {
     render(<App />);
     for (let step = 0; step < 4; step++) await phone.wait(100);

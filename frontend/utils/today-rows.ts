@@ -1,63 +1,50 @@
-import type { Card, Section, Today } from '@nightlife/contract';
-import { LIMITS, SECTIONS } from '@nightlife/contract/vocabulary';
+import type { Section } from '@nightlife/contract';
+import { SECTIONS } from '@nightlife/contract/vocabulary';
+import type { ListedCard } from '@/services/api/today';
 import { occurrenceKey } from './occurrence-key';
+import type { PlacedCard, Sections } from './today-sections';
 
 const NOW_FOLDS_AFTER = 3;
 
 export type Fold = `${Section}-${'far' | 'rest'}`;
 
 export type TodayRow = { key: string; section: Section } & (
-  | { kind: 'heading' }
-  | { kind: 'quiet' }
-  | { kind: 'card'; card: Card }
+  | { kind: 'heading' | 'quiet' | 'more' }
+  | { kind: 'day'; date: string; isTomorrow: boolean }
+  | { kind: 'card'; card: ListedCard; far: boolean }
   | { kind: 'far' | 'rest'; fold: Fold; open: boolean; count: number; partial: boolean }
-  | { kind: 'more' }
 );
 
-export const isFar = (card: Pick<Card, 'distanceKm'>) => (card.distanceKm ?? 0) > LIMITS.nearbyKm;
+export const hasNear = (sections: Sections) => SECTIONS.some((section) => sections[section].some(({ far }) => !far));
 
-const inListOrder = (a: Card, b: Card) =>
-  (a.distanceKm ?? 0) - (b.distanceKm ?? 0) || Date.parse(a.startAt) - Date.parse(b.startAt);
-
-/** The wanted cards at this moment: ended nights are gone, and those that started since loading are in Now. */
-export function cardsAt(
-  today: Today,
-  now: number,
-  wanted: (card: Card) => boolean = () => true,
-): Record<Section, Card[]> {
-  const cards: Record<Section, Card[]> = { now: [], later: [], tonight: [], weekend: [] };
-  const seen = new Set<string>();
-  for (const section of SECTIONS) {
-    for (const card of today[section].items) {
-      if (Date.parse(card.endAt) <= now || seen.has(occurrenceKey(card)) || !wanted(card)) continue;
-      seen.add(occurrenceKey(card));
-      cards[Date.parse(card.startAt) <= now ? 'now' : section].push(card);
-    }
-  }
-  cards.now.sort(inListOrder);
-  return cards;
+interface Layout {
+  hasMore: (section: Section) => boolean;
+  isOpen: (fold: Fold) => boolean;
+  /** Whether the list is the server's own and whole, and so may say that nothing else starts tonight. */
+  complete: boolean;
 }
 
 /** Lays the sections out as one list, with far nights and the tail of a long Now folded away. */
-export function todayRows(
-  cards: Record<Section, Card[]>,
-  hasMore: (section: Section) => boolean,
-  isOpen: (fold: Fold) => boolean,
-): TodayRow[] {
-  const anyNear = SECTIONS.some((section) => cards[section].some((card) => !isFar(card)));
-
+export function todayRows(sections: Sections, { hasMore, isOpen, complete }: Layout): TodayRow[] {
   return SECTIONS.flatMap((section) => {
-    const near = cards[section].filter((card) => !isFar(card));
-    const far = cards[section].filter(isFar);
+    const near = sections[section].filter(({ far }) => !far);
+    const far = sections[section].filter(({ far }) => far);
     const partial = hasMore(section);
     const heading: TodayRow = { kind: 'heading', key: section, section };
-    if (cards[section].length === 0 && !partial)
-      return anyNear && section === 'tonight' ? [heading, { kind: 'quiet', key: 'quiet', section }] : [];
+    if (sections[section].length === 0 && !partial)
+      return section === 'tonight' && complete && hasNear(sections)
+        ? [heading, { kind: 'quiet', key: 'quiet', section }]
+        : [];
 
-    const cardRows = (some: Card[]) =>
-      some.map((card): TodayRow => ({ kind: 'card', key: occurrenceKey(card), section, card }));
+    const cardRows = (some: PlacedCard[]) =>
+      some.flatMap(({ card, far }, at): TodayRow[] => {
+        const row: TodayRow = { kind: 'card', key: occurrenceKey(card), section, card, far };
+        const date = card.occurrenceDate;
+        if (section !== 'upcoming' || date === some[at - 1]?.card.occurrenceDate) return [row];
+        return [{ kind: 'day', key: `day ${row.key}`, section, date, isTomorrow: date === sections.tomorrow }, row];
+      });
     const more: TodayRow[] = partial ? [{ kind: 'more', key: `${section}-more`, section }] : [];
-    const folded = (kind: 'far' | 'rest', some: Card[], tail: TodayRow[]): TodayRow[] => {
+    const folded = (kind: 'far' | 'rest', some: PlacedCard[], tail: TodayRow[]): TodayRow[] => {
       const fold: Fold = `${section}-${kind}`;
       const row = { kind, key: fold, section, fold, open: isOpen(fold), count: some.length, partial: tail.length > 0 };
       return row.open ? [row, ...cardRows(some), ...tail] : [row];

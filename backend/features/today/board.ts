@@ -33,7 +33,7 @@ function entriesFor(night: ListedNight, now: number, ready: readonly BoardEntry[
 /** This server's copy of the published, unended nights. Every list request brings it up to date first. */
 export class Board {
   cities = new Map<string, BoardCity>();
-  organizerUniversities = new Map<string, string | null>();
+  private organizerUniversities = new Map<string, string | null>();
   private revision = -1;
   private nights = new Map<string, ListedNight>();
   private timeline = new Timeline();
@@ -95,6 +95,14 @@ export class Board {
     if (!night || !isHeld(night.series, sequence)) return undefined;
     const ready = this.timeline.entriesOf(nightId).find((entry) => entry.occurrence.sequence === sequence);
     return ready ?? new BoardEntry(night, occurrenceAt(night.series, sequence));
+  }
+
+  /** "My university": limited to a set that includes it, or open and organized by someone there. */
+  isLinked({ universityIds, organizerId }: ListedNight, universityId: string | null): boolean {
+    if (universityId === null) return false;
+    return universityIds.length > 0
+      ? universityIds.includes(universityId)
+      : this.organizerUniversities.get(organizerId) === universityId;
   }
 
   expireCounts(nightIds: string[]) {

@@ -1,35 +1,49 @@
 import type { Card, CardFacts, Page } from '@nightlife/contract';
 import { haversine, haversineToKm, type Direction } from '@nightlife/contract/distance';
+import { mapValues } from 'es-toolkit';
 import { countsFor } from '@/features/going/tally';
 import { roundKm } from '@/features/nights/describe';
 import { firstFriendIds } from '@/features/people/circle';
-import { encodeAscii, encodeList, encodeObject, joinObjects, type EncodedJson } from '@/foundation/encoded-json';
+import { encodeAscii, encodeList, encodeObject, type EncodedJson } from '@/foundation/encoded-json';
+import type { Board } from './board';
 import type { BoardEntry } from './board-entry';
 import type { ListViewer } from './list-viewer';
 
+// A card's own fields are written by hand, which takes a tenth off the time of a list. Their names are the contract's.
+const KEYS = mapValues(
+  {
+    distanceKm: 0,
+    goingCount: 0,
+    universityCount: 0,
+    friendCount: 0,
+    friendIds: 0,
+    going: 0,
+    myUniversity: 0,
+  } satisfies Record<keyof Omit<Card, keyof CardFacts>, 0>,
+  (_, name) => `,"${name}":`,
+);
+
 function cardJson(
+  board: Board,
   viewer: ListViewer,
-  { factsJson, tally, direction }: BoardEntry,
+  { night, factsJson, tally, direction }: BoardEntry,
   position?: Direction,
 ): EncodedJson<Card> {
-  const friendIds: string[] = [];
-  if (tally) for (const [friendId, marks] of viewer.friendMarks) if (marks.includes(tally.id)) friendIds.push(friendId);
+  const friendIds = (tally && viewer.friendsGoing.get(tally.id)) ?? [];
   const { goingCount, universityCount } = countsFor(viewer, tally);
-  return joinObjects(
-    factsJson,
-    encodeAscii<Omit<Card, keyof CardFacts>>({
-      distanceKm: position ? roundKm(haversineToKm(haversine(position, direction))) : null,
-      goingCount,
-      universityCount,
-      friendCount: friendIds.length,
-      friendIds: firstFriendIds(friendIds),
-      going: tally !== undefined && viewer.ownMarks.includes(tally.id),
-    }),
-  );
+  const distanceKm = position ? roundKm(haversineToKm(haversine(position, direction))) : null;
+  const going = tally !== undefined && viewer.ownMarks.includes(tally.id);
+  const named = friendIds.length > 0 ? encodeAscii(firstFriendIds(friendIds)) : '[]';
+  return `${factsJson.slice(0, -1)}${KEYS.distanceKm}${distanceKm}${KEYS.goingCount}${goingCount}${KEYS.universityCount}${universityCount}${KEYS.friendCount}${friendIds.length}${KEYS.friendIds}${named}${KEYS.going}${going}${KEYS.myUniversity}${board.isLinked(night, viewer.universityId)}}` as EncodedJson<Card>;
 }
 
-export const cardPageJson = (viewer: ListViewer, { items, nextCursor }: Page<BoardEntry>, position?: Direction) =>
+export const cardPageJson = (
+  board: Board,
+  viewer: ListViewer,
+  { items, nextCursor }: Page<BoardEntry>,
+  position?: Direction,
+) =>
   encodeObject<Page<Card>>({
-    items: encodeList(items.map((entry) => cardJson(viewer, entry, position))),
+    items: encodeList(items.map((entry) => cardJson(board, viewer, entry, position))),
     nextCursor: encodeAscii(nextCursor),
   });

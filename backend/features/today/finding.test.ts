@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { runUpkeep } from '@/server/upkeep';
 import { COIMBRA, kmNorthOf, LISBOA, PORTO } from '@/testing/client';
 import { eventually, setClock, useSite } from '@/testing/test-site';
 
@@ -137,14 +138,16 @@ test("a list's counts catch up by themselves with a change that this server was 
 });
 
 test('nights come back when a clock that jumped a day ahead is corrected', async () => {
-  await publishAll([['Tonight', '01-13T22:00']]);
+  const { Tonight } = await publishAll([['Tonight', '01-13T22:00']]);
   const student = await site.member();
+  await student.go(Tonight);
   for (const [time, count] of [
     ['13T17:00', 1],
     ['14T17:00', 0],
     ['13T17:01', 1],
   ]) {
     setClock(`2027-01-${time}`);
-    expect(await student.list('/nights/pins')).toHaveLength(count);
+    await runUpkeep(site.database);
+    for (const list of ['/nights/pins', '/me/going']) expect(await student.list(list)).toHaveLength(count);
   }
 });

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { parameter } from '@/database/prepared';
 import { users } from '@/database/schema';
@@ -11,10 +11,28 @@ import { changesSince, type BoardChanges } from './board-changes';
 export interface ListViewer extends Viewer {
   /** The unended occurrences that the viewer marked. */
   ownMarks: number[];
-  /** The same for each friend who has any. */
-  friendMarks: [friendId: string, occurrenceIds: number[]][];
+  /** The friends who marked each unended occurrence. */
+  friendsGoing: Map<number, string[]>;
   /** Whether they changed a count so lately that a kept one might not show it. */
   justCounted: boolean;
+}
+
+const ID_LENGTH = 36;
+
+// Plain text, which both sides handle faster than JSON: each mark is a person's id and then an occurrence's.
+const marksOf = (whose: SQL, now: SQL) => sql<string | null>`(
+  select string_agg(mark.user_id::text || mark.occurrence_id, ' ') from attendances mark
+  where mark.user_id = any(${whose}) and mark.end_at > ${now} and not mark.archived)`;
+
+function readMarks(viewerId: string, marks: string | null) {
+  const ownMarks: number[] = [];
+  const friendsGoing = new Map<number, string[]>();
+  for (const mark of marks?.split(' ') ?? []) {
+    const [userId, id] = [mark.slice(0, ID_LENGTH), Number(mark.slice(ID_LENGTH))];
+    if (userId === viewerId) ownMarks.push(id);
+    else if (!friendsGoing.get(id)?.push(userId)) friendsGoing.set(id, [userId]);
+  }
+  return { ownMarks, friendsGoing };
 }
 
 // Half of a busy server's requests are answered while the database works on the other half.
@@ -23,15 +41,8 @@ const BATCH_SIZE = 8;
 /** The session query of a list: in one round trip it also brings the marks and whatever the board is missing. */
 export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListViewer> {
   const now = parameter('now', 'timestamptz');
-  const marksOf = (userId: unknown) =>
-    sql`array(select mark.occurrence_id from attendances mark where mark.user_id = ${userId} and mark.end_at > ${now})`;
-
   const find = prepareViewerQuery(db, 'list_viewers', {
-    ownMarks: sql<ListViewer['ownMarks']>`to_json(${marksOf(users.id)})`,
-    friendMarks: sql<ListViewer['friendMarks']>`to_json(array(
-      select json_build_array(id, marks) from (
-        select friend.id, ${marksOf(sql`friend.id`)} as marks from ${friendIdsOf(users.id)} friend offset 0) marked
-      where marks <> '{}'))`,
+    marks: marksOf(sql`array${friendIdsOf(users.id)} || ${users.id}`, now),
     justCounted: sql<boolean>`coalesce(${users.countedAt} > ${now} - interval '5 seconds', false)`,
     changes: sql<BoardChanges | null>`case when row_number() over () = 1 then ${changesSince(parameter('since', 'int'), now)} end`,
   });
@@ -39,6 +50,6 @@ export function createListViewerLookup(db: Db, board: Board): ViewerLookup<ListV
   return batchLookups(async (hashes) => {
     const viewers = await find(hashes, { since: board.knownRevision });
     for (const { changes } of viewers) board.apply(changes);
-    return viewers;
+    return viewers.map((viewer) => Object.assign(viewer, readMarks(viewer.id, viewer.marks)));
   }, BATCH_SIZE);
 }

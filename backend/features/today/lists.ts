@@ -40,18 +40,11 @@ export function cityOf(board: Board, { city, position }: Place, { lat, lng }: Pl
   return (whereabouts && cityFor(point, whereabouts, cities)) ?? nearestTo(position, cities);
 }
 
-/** "My university": limited to a set that includes it, or open and organized by someone there. */
-function isLinkedTo(universityId: string | null, { night }: BoardEntry, board: Board): boolean {
-  if (universityId === null) return false;
-  if (night.universityIds.length > 0) return night.universityIds.includes(universityId);
-  return board.organizerUniversities.get(night.organizerId) === universityId;
-}
-
 export function todayFilter(board: Board, viewer: Viewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
   return (entry) =>
     (!city || entry.facts.venue.cityId === city.id) &&
     (!type || type.includes(entry.facts.type!)) &&
-    (!myUniversity || isLinkedTo(viewer.universityId, entry, board)) &&
+    (!myUniversity || board.isLinked(entry.night, viewer.universityId)) &&
     canSee(viewer, entry.night);
 }
 

@@ -1,4 +1,5 @@
 import { haversine, type Direction } from '@nightlife/contract/distance';
+import FlatQueue from 'flatqueue';
 
 export interface Rankable {
   nightId: string;
@@ -23,10 +24,18 @@ function comesAfter(remoteness: number, { start, nightId }: Rankable, key: RankK
   return start !== key[1] ? start > key[1] : nightId > key[2];
 }
 
-/**
- * The first `count` wanted items after `after`, by distance, then start, then id. `items` must be sorted by
- * `byStartThenId`: equal distances then keep their order, and only the best so far need sorting.
- */
+// Side by side in memory, where a scan reads them far faster than through each item.
+const knownDirections = new WeakMap<readonly Rankable[], Float64Array>();
+
+function directionsOf(items: readonly Rankable[]): Float64Array {
+  if (!knownDirections.has(items))
+    knownDirections.set(items, new Float64Array(items.flatMap(({ direction: { x, y, z } }) => [x, y, z])));
+  return knownDirections.get(items)!;
+}
+
+const nearest = new FlatQueue<number>();
+
+/** The first `count` wanted items after `after`, by distance, then start, then id. `items` are by start and id. */
 export function rank<Item extends Rankable>(
   items: readonly Item[],
   wanted: (item: Item) => boolean,
@@ -35,15 +44,25 @@ export function rank<Item extends Rankable>(
   after?: RankKey,
 ): Ranked<Item>[] {
   const best: Ranked<Item>[] = [];
-  let worst = Infinity;
-  for (const item of items) {
-    const remoteness = origin ? haversine(origin, item.direction) : 0;
-    if (remoteness >= worst || (after && !comesAfter(remoteness, item, after)) || !wanted(item)) continue;
-    let place = Math.min(best.length, count - 1);
-    for (; place > 0 && best[place - 1]!.remoteness > remoteness; place--) best[place] = best[place - 1]!;
-    best[place] = { item, remoteness };
-    if (best.length === count) worst = best[count - 1]!.remoteness;
-    if (worst === 0) break;
+  function consider(item: Item, remoteness: number) {
+    if ((!after || comesAfter(remoteness, item, after)) && wanted(item)) best.push({ item, remoteness });
   }
-  return best;
+  if (!origin) {
+    for (let at = 0; at < items.length && best.length < count; at++) consider(items[at]!, 0);
+    return best;
+  }
+
+  const directions = directionsOf(items);
+  nearest.clear();
+  for (let at = 0; at < items.length; at++)
+    nearest.push(
+      at,
+      haversine(origin, { x: directions[3 * at]!, y: directions[3 * at + 1]!, z: directions[3 * at + 2]! }),
+    );
+  // The queue does not order equal distances, so all that tie with the last one are taken, and sorted.
+  while (nearest.length > 0 && (best.length < count || nearest.peekValue() === best.at(-1)!.remoteness)) {
+    const remoteness = nearest.peekValue()!;
+    consider(items[nearest.pop()!]!, remoteness);
+  }
+  return best.sort((a, b) => a.remoteness - b.remoteness || byStartThenId(a.item, b.item)).slice(0, count);
 }

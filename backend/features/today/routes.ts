@@ -9,7 +9,7 @@ import {
   type TodayQuery,
 } from '@nightlife/contract';
 import { queryWords } from '@nightlife/contract/search-text';
-import { groupBy, zipObject } from 'es-toolkit';
+import { flatten, groupBy, zipObject } from 'es-toolkit';
 import { findArtist } from '@/features/artists/artist-fields';
 import { canSee } from '@/features/nights/visibility';
 import type { Handlers, Services } from '@/features/routing';
@@ -47,12 +47,8 @@ const clockAt = (now: number): Today['clock'] => ({
 export function todayRoutes({ db, board }: Services & { board: Board }): BoardHandlers {
   const refreshTallies = createTallyRefresher(db);
 
-  async function friendsTimeline({ friendMarks }: ListViewer) {
-    const entries = await markedEntries(
-      db,
-      board,
-      friendMarks.flatMap(([, marks]) => marks),
-    );
+  async function friendsTimeline({ friendsGoing }: ListViewer) {
+    const entries = await markedEntries(db, board, [...friendsGoing.keys()]);
     return new Timeline(Object.values(groupBy(entries, (entry) => entry.nightId)));
   }
 
@@ -67,12 +63,8 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
     const [moment, wanted] = [new Moment(now), todayFilter(board, viewer, query, place)];
     const pages = sections.map((section) => sectionPage(timeline, moment, section, wanted, place, query));
     // The friends' timeline came with its counts.
-    if (!query.friendsGoing)
-      await refreshTallies(
-        viewer,
-        pages.flatMap((page) => page.items),
-      );
-    return pages.map((page) => cardPageJson(viewer, page, place.position));
+    if (!query.friendsGoing) await refreshTallies(viewer, flatten(pages.map((page) => page.items)));
+    return pages.map((page) => cardPageJson(board, viewer, page, place.position));
   }
 
   /** Nationwide, each night's earliest occurrence that passes, measured from the position or the city's centre. */
@@ -82,7 +74,7 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
     const entries = board.timelineAt(now).earliest(now, passes);
     const page = rankedPage(entries, ({ night }) => canSee(viewer, night), position ?? city.direction, query);
     await refreshTallies(viewer, page.items);
-    return { empty: page.items.length === 0, json: cardPageJson(viewer, page, position) };
+    return { empty: page.items.length === 0, json: cardPageJson(board, viewer, page, position) };
   }
 
   return {
@@ -118,6 +110,7 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
     async listMyGoing({ viewer, query }) {
       const entries = (await markedEntries(db, board, viewer.ownMarks)).sort(byStartThenId);
       return cardPageJson(
+        board,
         viewer,
         rankedPage(entries, ({ night }) => canSee(viewer, night), undefined, query),
         positionIn(query),

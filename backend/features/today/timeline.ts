@@ -1,17 +1,27 @@
-import { LIMITS, TIME_ZONES, type Section, type TimeZone } from '@nightlife/contract';
-import { sectionOf, windowsOn, type DayWindows } from '@nightlife/contract/sections';
+import { LIMITS, TIME_ZONES, type Section } from '@nightlife/contract';
+import { sectionOf, windowsOn } from '@nightlife/contract/sections';
+import { memoize, zipObject } from 'es-toolkit';
 import { sortedIndexBy } from 'es-toolkit/compat';
+import { LRUCache } from 'lru-cache';
 import { HOUR_MS, utcOffsetMs } from '@/foundation/time';
 import type { BoardEntry } from './board-entry';
 import { byStartThenId } from './ranking';
+
+// The day is the same for a whole hour in every zone.
+const windowsAt = memoize(
+  (hour: number) => {
+    const byZone = TIME_ZONES.map((zone) => windowsOn(hour * HOUR_MS + utcOffsetMs(hour * HOUR_MS, zone)));
+    return zipObject(TIME_ZONES, byZone);
+  },
+  { cache: new LRUCache({ max: 2 }) },
+);
 
 /** One moment, with the day that it is in each zone. */
 export class Moment {
   private windows;
 
   constructor(readonly now: number) {
-    const zones = TIME_ZONES.map((zone) => [zone, windowsOn(now + utcOffsetMs(now, zone))]);
-    this.windows = Object.fromEntries(zones) as Record<TimeZone, DayWindows>;
+    this.windows = windowsAt(Math.floor(now / HOUR_MS));
   }
 
   sectionOf = (entry: BoardEntry) => sectionOf(entry, this.now, this.windows[entry.facts.venue.timeZone]);
@@ -21,8 +31,10 @@ export class Moment {
     const { now } = this;
     if (section === 'now') return [now - LIMITS.nightHours * HOUR_MS, now + 1];
     if (section === 'upcoming') return [now, Infinity];
-    const bounds = TIME_ZONES.flatMap((zone) => this.windows[zone][section]);
-    return [Math.max(now, Math.min(...bounds) - HOUR_MS), Math.max(...bounds) + HOUR_MS];
+    // The Azores are the last to begin a day.
+    const [from] = this.windows['Atlantic/Azores'][section];
+    const [, until] = this.windows['Europe/Lisbon'][section];
+    return [Math.max(now, from - HOUR_MS), until + HOUR_MS];
   }
 }
 
@@ -30,6 +42,7 @@ export class Moment {
 export class Timeline {
   private byNight = new Map<string, BoardEntry[]>();
   private sorted: BoardEntry[];
+  private stretches = new Map<Section, { first: number; entries: BoardEntry[] }>();
 
   /** Takes each night's occurrences in their order. */
   constructor(nights: BoardEntry[][] = []) {
@@ -40,6 +53,7 @@ export class Timeline {
   entriesOf = (nightId: string): readonly BoardEntry[] => this.byNight.get(nightId) ?? [];
 
   replace(nightId: string, entries: BoardEntry[]) {
+    this.stretches.clear();
     for (const entry of this.entriesOf(nightId))
       this.sorted.splice(this.sorted.indexOf(entry, this.firstFrom(entry.start)), 1);
     for (const entry of entries) {
@@ -54,10 +68,14 @@ export class Timeline {
   /** A stretch that holds a whole section, and the test that tells which of it is in the section. */
   section(section: Section, moment: Moment) {
     const [from, until] = moment.spanOf(section);
+    const [first, next] = [this.firstFrom(from), this.firstFrom(until)];
+    const kept = this.stretches.get(section);
+    if (kept?.first !== first || kept.entries.length !== next - first)
+      this.stretches.set(section, { first, entries: this.sorted.slice(first, next) });
     const fits = (entry: BoardEntry) => moment.sectionOf(entry) === section;
     const isEarliest = (entry: BoardEntry) => this.entriesOf(entry.nightId).find(fits) === entry;
     return {
-      entries: this.sorted.slice(this.firstFrom(from), this.firstFrom(until)),
+      entries: this.stretches.get(section)!.entries,
       holds: section === 'upcoming' ? isEarliest : fits,
     };
   }

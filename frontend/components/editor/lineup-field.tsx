@@ -29,6 +29,11 @@ export function LineupField() {
     if (act.name && !lineup.some(named(act.name))) onChange([...lineup, act]);
     nextAct.onChange('');
   }
+  function takeExactMatch() {
+    const artist = [...suggestions, ...lineup].find(named(typed));
+    if (artist) add({ id: artist.id, name: artist.name });
+    else if (typed) nextAct.refuse(t('editor.actUnchosen', { name: typed }));
+  }
   return (
     <View>
       {lineup.map((act) => (
@@ -44,11 +49,13 @@ export function LineupField() {
       {lineup.length < LIMITS.lineup ? (
         <SearchField
           label={t('editor.addArtist')}
+          placeholder={t('artists.searchPlaceholder')}
+          error={nextAct.error}
           autoCapitalize="words"
           maxLength={80}
           value={nextAct.value}
           onChangeText={nextAct.onChange}
-          onSubmitEditing={() => add({ name: typed })}
+          onSubmitEditing={takeExactMatch}
           editable={!disabled}
         />
       ) : (

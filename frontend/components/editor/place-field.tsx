@@ -2,10 +2,11 @@ import type { AddressMatch } from '@nightlife/contract';
 import type { Point } from '@nightlife/contract/distance';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { FieldError, SearchField } from '@/components/ui/fields';
+import { SearchField } from '@/components/ui/fields';
 import { Row } from '@/components/ui/rows';
 import { Pending } from '@/components/ui/states';
 import { Words } from '@/components/ui/text';
@@ -13,54 +14,75 @@ import { useCity } from '@/hooks/use-me';
 import { useNightField } from '@/hooks/use-night-field';
 import { useSettled } from '@/hooks/use-search';
 import { organizingApi } from '@/services/api/organizing';
-import { FIX_PATIENCE_MS, readPosition } from '@/services/device-position';
+import { FIX_TIMEOUT_MS, readPosition } from '@/services/device-position';
 import { refusalText } from '@/services/refusals';
+import { withDoor } from '@/utils/address-text';
 import { readCoordinates } from '@/utils/coordinates';
-import { NightTextField } from './plain-fields';
+import { isPinConfirmed, type NightFormValues } from '@/utils/night-form-values';
 
 const pointText = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
-/** The venue's point: from the address search, pasted coordinates or the organizer's position. */
+/** The venue's address and its point: from the address search, pasted coordinates or the organizer's position. */
 export function PlaceField() {
   const { t } = useTranslation();
-  const { value, onChange, error, disabled } = useNightField('place');
-  const city = useCity(value?.cityId);
-  if (!value) return <PlaceSearch />;
+  const place = useNightField('place');
+  const address = useNightField('address');
+  const city = useCity(place.value?.cityId);
+  const pin = place.value;
+  const settled = pin !== null && isPinConfirmed({ place: pin, address: address.value });
   return (
     <>
-      <NightTextField name="address" label={t('editor.address')} />
-      <Row icon="location" title={t('editor.inCity', { city: city?.name ?? '' })} detail={pointText(value)}>
-        <Button title={t('editor.changePlace')} look="outlined" disabled={disabled} onPress={() => onChange(null)} />
-      </Row>
-      <FieldError error={error} />
+      <SearchField
+        label={t('editor.address')}
+        placeholder={t('editor.addressPlaceholder')}
+        hint={settled || place.error ? undefined : t(pin ? 'editor.pinUnconfirmed' : 'editor.addressHint')}
+        maxLength={undefined}
+        value={address.value}
+        onChangeText={address.onChange}
+        error={address.error ?? place.error}
+        editable={!place.disabled}
+      />
+      {pin && (
+        <Row icon="location" title={t('editor.inCity', { city: city?.name ?? '' })} detail={pointText(pin)}>
+          <Button
+            title={t(settled ? 'editor.changePlace' : 'editor.keepPin')}
+            look="outlined"
+            disabled={place.disabled}
+            onPress={() => place.onChange(settled ? null : { ...pin, address: address.value })}
+          />
+        </Row>
+      )}
+      {!settled && <PointChoices />}
     </>
   );
 }
 
-function PlaceSearch() {
+function PointChoices() {
   const { t } = useTranslation();
   const place = useNightField('place');
   const address = useNightField('address');
   const query = useSettled(address.value);
   const pasted = readCoordinates(address.value);
   const searching = query !== '' && !readCoordinates(query) && !pasted && !place.disabled;
-  const found = organizingApi.useAddressesQuery(searching ? query : skipToken);
+  const found = organizingApi.useAddressesQuery(searching ? { q: query } : skipToken);
   const [describePoint] = organizingApi.useDescribePointMutation();
   const [locating, setLocating] = useState(false);
+  const { getValues } = useFormContext<NightFormValues>();
 
-  function choose({ label, ...point }: AddressMatch) {
-    address.onChange(label);
-    place.onChange(point);
+  function choose({ lat, lng, cityId }: Omit<AddressMatch, 'label'>, text: string) {
+    address.onChange(text);
+    place.onChange({ lat, lng, cityId, address: text });
   }
   async function choosePoint(point: Point) {
     const { data, error } = await describePoint(point);
-    if (data) choose({ ...data, label: '' });
+    const typed = getValues('address');
+    if (data) choose(data, readCoordinates(typed) ? '' : typed);
     else place.refuse(refusalText(error));
   }
   async function choosePosition() {
     setLocating(true);
-    const patience = new Promise<'noFix'>((resolve) => setTimeout(resolve, FIX_PATIENCE_MS, 'noFix'));
-    const reading = await Promise.race([readPosition({ ask: true, exact: true }), patience]);
+    const timeout = new Promise<'noFix'>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, 'noFix'));
+    const reading = await Promise.race([readPosition({ ask: true, exact: true }), timeout]);
     if (typeof reading === 'string') place.refuse(t(`place.${reading}`));
     else await choosePoint(reading);
     setLocating(false);
@@ -68,15 +90,6 @@ function PlaceSearch() {
 
   return (
     <>
-      <SearchField
-        label={t('editor.address')}
-        hint={t('editor.addressHint')}
-        maxLength={undefined}
-        value={address.value}
-        onChangeText={address.onChange}
-        error={address.error ?? place.error}
-        editable={!place.disabled}
-      />
       {pasted && (
         <Row
           icon="location"
@@ -90,7 +103,12 @@ function PlaceSearch() {
           {!found.currentData && <Pending query={found} />}
           {found.currentData?.length === 0 && <Words tone="hint">{t('editor.noAddresses')}</Words>}
           {found.currentData?.map((match) => (
-            <Row key={match.label} icon="location-outline" title={match.label} onPress={() => choose(match)} />
+            <Row
+              key={match.label}
+              icon="location-outline"
+              title={match.label}
+              onPress={() => choose(match, withDoor(match.label, address.value))}
+            />
           ))}
           {found.currentData && (
             <Words size="badge" tone="hint" style={{ fontWeight: '400' }}>

@@ -1,23 +1,31 @@
 import type { NightType } from '@nightlife/contract';
-import { NIGHT_TYPES } from '@nightlife/contract/vocabulary';
+import { LIMITS, NIGHT_TYPES } from '@nightlife/contract/vocabulary';
 import { useTranslation } from 'react-i18next';
 import { UniversityField } from '@/components/profile/university-field';
 import { SelectField, TextField } from '@/components/ui/fields';
 import { SwitchRow } from '@/components/ui/rows';
 import { useNightField } from '@/hooks/use-night-field';
 
-export function NightTextField({
-  name,
-  label,
-  hint,
-}: {
-  name: 'title' | 'venueName' | 'address';
-  label: string;
-  hint?: string;
-}) {
+export function NightTextField({ name, label, hint }: { name: 'title' | 'venueName'; label: string; hint?: string }) {
   const { value, onChange, error, disabled } = useNightField(name);
   return (
     <TextField label={label} hint={hint} value={value} onChangeText={onChange} error={error} editable={!disabled} />
+  );
+}
+
+export function DescriptionField() {
+  const { t } = useTranslation();
+  const { value, onChange, error, disabled } = useNightField('description');
+  return (
+    <TextField
+      multiline
+      label={t('editor.description')}
+      hint={`${value.length}/${LIMITS.description}`}
+      value={value}
+      onChangeText={onChange}
+      error={error}
+      editable={!disabled}
+    />
   );
 }
 
@@ -41,6 +49,7 @@ export function TypeField() {
 export function AudienceField() {
   const { t } = useTranslation();
   const { value, onChange, error, disabled } = useNightField('universityIds');
+  const typed = useNightField('nextUniversity');
   return (
     <>
       <SwitchRow
@@ -54,6 +63,8 @@ export function AudienceField() {
         <UniversityField
           many
           label={t('editor.addUniversity')}
+          text={typed.value}
+          onChangeText={typed.onChange}
           chosenIds={value}
           onChange={onChange}
           error={error}

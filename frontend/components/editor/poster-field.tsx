@@ -25,7 +25,9 @@ export function PosterField({ onBusy }: { onBusy: (busy: boolean) => void }) {
     if (!picked || picked === 'denied') return;
     if (picked.size > LIMITS.posterBytes) return refuse(t('faults.image_too_many_bytes'));
     onBusy(true);
-    const { data, error: refusal } = await upload(picked);
+    const body = new FormData();
+    body.append('file', picked);
+    const { data, error: refusal } = await upload({ body });
     onBusy(false);
     if (data) onChange(data.posterUrl);
     else refuse(refusalText(refusal));

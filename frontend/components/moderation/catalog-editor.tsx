@@ -45,7 +45,7 @@ export function CatalogEditor({ catalog }: { catalog: CatalogName }) {
         empty={<Notice icon="create-outline" text={t(search.query ? 'common.noMatches' : 'artists.empty')} />}
         header={
           <View style={layout.stack}>
-            <SearchField label={t('moderation.search')} {...search.input} />
+            <SearchField label={t('moderation.search')} placeholder={t('moderation.name')} {...search.input} />
             <Button title={t('moderation.add')} icon="add" onPress={() => setEditing({})} />
           </View>
         }

@@ -8,12 +8,12 @@ import { moderationApi, type CatalogName } from '@/services/api/moderation';
 import { asRefusal, refusalText } from '@/services/refusals';
 import { readNumber } from '@/utils/coordinates';
 
-type FieldName = 'name' | 'shortName' | 'lat' | 'lng' | 'cityId';
-export type CatalogRow = { id?: string } & Partial<Record<FieldName, string | number>>;
+type FieldName = 'name' | 'shortName' | 'lat' | 'lng' | 'cityId' | 'aliases';
+export type CatalogRow = { id?: string } & Partial<Record<FieldName, string | number | string[]>>;
 
 const FIELDS: Record<CatalogName, FieldName[]> = {
   cities: ['name', 'lat', 'lng'],
-  universities: ['name', 'shortName', 'cityId'],
+  universities: ['name', 'shortName', 'cityId', 'aliases'],
   artists: ['name'],
 };
 const isNumeric = (field: FieldName) => field === 'lat' || field === 'lng';
@@ -35,7 +35,7 @@ export function CatalogRowDialog({
   const [remove, removal] = moderationApi.useDeleteCatalogRowMutation();
   const { id } = row;
   const { code, fields } = asRefusal(error);
-  const textOf = (field: FieldName) => String(values[field] ?? '');
+  const textOf = (field: FieldName) => [values[field] ?? ''].flat().join('\n');
   const closeUnlessRefused = async (request: Promise<{ error?: unknown }>) => void ((await request).error || onClose());
 
   if (deleting && id) {
@@ -51,10 +51,15 @@ export function CatalogRowDialog({
     );
   }
 
-  // An empty number goes as empty text, so that the server names it as missing and does not keep the old one.
-  const body = Object.fromEntries(
-    FIELDS[catalog].map((field) => [field, isNumeric(field) ? (readNumber(textOf(field)) ?? '') : textOf(field)]),
-  );
+  function valueOf(field: FieldName) {
+    if (field === 'aliases')
+      return textOf(field)
+        .split('\n')
+        .filter((line) => line.trim());
+    // An empty number goes as empty text, so that the server names it as missing and does not keep the old one.
+    return isNumeric(field) ? (readNumber(textOf(field)) ?? '') : textOf(field);
+  }
+  const body = Object.fromEntries(FIELDS[catalog].map((field) => [field, valueOf(field)]));
   return (
     <Dialog title={t(id ? 'moderation.editRow' : 'moderation.add')} onClose={onClose}>
       {FIELDS[catalog].map((field) => {
@@ -74,6 +79,7 @@ export function CatalogRowDialog({
           <TextField
             key={field}
             label={t(`moderation.${field}`)}
+            multiline={field === 'aliases'}
             keyboardType={isNumeric(field) ? 'numbers-and-punctuation' : 'default'}
             value={textOf(field)}
             onChangeText={onChange}

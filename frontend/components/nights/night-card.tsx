@@ -1,4 +1,3 @@
-import type { Card } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,34 +5,43 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/chips';
 import { IconLine } from '@/components/ui/rows';
 import { Words } from '@/components/ui/text';
+import { useFriendNames } from '@/hooks/use-friend-names';
 import { useGoingState } from '@/hooks/use-live-counts';
 import { useCity } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
+import { useDistanceKm } from '@/hooks/use-place';
+import type { ListedCard } from '@/services/api/today';
 import { layout } from '@/styles/theme';
-import { cardTimeText, distanceText } from '@/utils/night-text';
-import { isFar } from '@/utils/today-rows';
+import { cardTimeText, crowdText, distanceText, friendsText } from '@/utils/night-text';
 import { PosterCard } from './poster-card';
 
-export const NightCard = memo(function NightCard({ card, nameCity = isFar(card) }: { card: Card; nameCity?: boolean }) {
+interface NightCardProps {
+  card: ListedCard;
+  nameCity?: boolean;
+  /** Under a heading that already says which day it is. */
+  dayIsKnown?: boolean;
+}
+
+export const NightCard = memo(function NightCard({ card, nameCity, dayIsKnown }: NightCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { going, goingCount, universityCount } = useGoingState(card);
-  const city = useCity(card.cityId);
+  const { going, ...counts } = useGoingState(card);
+  const city = useCity(nameCity ? card.cityId : undefined);
+  const km = useDistanceKm(card);
+  const friendNames = useFriendNames(card.friendIds);
 
-  const time = cardTimeText(t, card, useNow());
+  const time = cardTimeText(t, card, useNow(), dayIsKnown);
   const type = t(`types.${card.type}`);
-  const venue = nameCity && city ? `${city.name} · ${card.venueName}` : card.venueName;
-  const distance = card.distanceKm !== null && distanceText(t, card.distanceKm);
-  const crowd =
-    t('night.going', { count: goingCount }) +
-    (universityCount === null ? '' : ` · ${t('night.fromUniversity', { count: universityCount })}`);
-  const friends = card.friendCount > 0 && t('night.friends', { count: card.friendCount });
+  const venue = city ? `${city.name} · ${card.venueName}` : card.venueName;
+  const distance = km !== undefined && distanceText(t, km);
+  const crowd = crowdText(t, counts);
+  const friends = card.friendCount > 0 && friendsText(t, friendNames, card.friendCount);
   const own = going && t('night.youAreGoing');
 
   return (
     <PosterCard
       thumbnailUrl={card.thumbnailUrl}
-      label={[card.title, time, distance, venue, crowd, type, friends, own]}
+      label={[card.title, time, distance, venue, crowd, type, friends && `${t('night.friendsGoing')}: ${friends}`, own]}
       onPress={() => navigation.navigate('Night', { id: card.id, date: card.occurrenceDate })}
     >
       <Words size="heading" numberOfLines={2}>

@@ -1,4 +1,4 @@
-import type { Card, NightDetail } from '@nightlife/contract';
+import type { Card } from '@nightlife/contract';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,21 +8,22 @@ import { IconLine, Panel } from '@/components/ui/rows';
 import { Heading, Words } from '@/components/ui/text';
 import { useGoingState } from '@/hooks/use-live-counts';
 import { useCity } from '@/hooks/use-me';
+import { useDistanceKm } from '@/hooks/use-place';
 import { useAppDispatch } from '@/hooks/use-store';
 import { deferred } from '@/navigation/deferred';
+import type { NightView } from '@/services/api/nights';
 import { openDirections } from '@/services/directions';
 import { layout, RADII, themedStyles } from '@/styles/theme';
-import { distanceText, repeatText, spanText } from '@/utils/night-text';
+import { crowdText, distanceText, repeatText, spanText } from '@/utils/night-text';
 import { posterSource } from './poster';
 
 const MiniMap = deferred('map', 'MiniMap', { inline: true });
 
 // Only a draft lacks these fields.
-const hasTimes = (
-  night: NightDetail,
-): night is NightDetail & Pick<Card, 'startAt' | 'endAt' | 'localStart' | 'localEnd'> => night.startAt !== null;
+const hasTimes = (night: NightView): night is NightView & Pick<Card, 'startAt' | 'endAt' | 'localStart' | 'localEnd'> =>
+  night.startAt !== null;
 
-export function NightHeadline({ night }: { night: NightDetail }) {
+export function NightHeadline({ night }: { night: NightView }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const thumbnail = posterSource(night.thumbnailUrl);
@@ -50,18 +51,19 @@ export function NightHeadline({ night }: { night: NightDetail }) {
           <Words style={layout.fill}>{spanText(t, night)}</Words>
         </IconLine>
       )}
+      {night.description && <Words>{night.description}</Words>}
     </>
   );
 }
 
 /** `whole` is false while only the card is known, which has the number of friends but not their names. */
-export function CrowdPanel({ night, whole }: { night: NightDetail; whole: boolean }) {
+export function CrowdPanel({ night, whole }: { night: NightView; whole: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { goingCount, universityCount } = useGoingState(night);
   return (
-    <Panel title={t('night.going', { count: goingCount })}>
-      {universityCount !== null && (
+    <Panel title={crowdText(t, { goingCount, universityCount: null })}>
+      {universityCount !== null && goingCount > 0 && (
         <IconLine large icon="school-outline">
           <Words style={layout.fill}>{t('night.fromUniversity', { count: universityCount })}</Words>
         </IconLine>
@@ -90,16 +92,17 @@ export function CrowdPanel({ night, whole }: { night: NightDetail; whole: boolea
   );
 }
 
-export function VenuePanel({ night: { lat, lng, venueName, address, cityId, distanceKm } }: { night: NightDetail }) {
+export function VenuePanel({ night: { lat, lng, venueName, address, cityId } }: { night: NightView }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const city = useCity(cityId);
+  const distanceKm = useDistanceKm({ lat, lng });
   if (lat === null || lng === null || venueName === null) return null;
   return (
     <Panel title={venueName}>
       <IconLine large icon="location-outline">
         <Words style={layout.fill}>{address || city?.name}</Words>
-        {distanceKm !== null && (
+        {distanceKm !== undefined && (
           <Words size="label" tone="action">
             {distanceText(t, distanceKm)}
           </Words>

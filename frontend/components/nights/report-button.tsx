@@ -18,7 +18,7 @@ export function ReportButton({ nightId }: { nightId: string }) {
   const [report, { isLoading, error }] = nightsApi.useReportNightMutation();
 
   async function send() {
-    if ((await report({ id: nightId, reason })).error) return;
+    if ((await report({ id: nightId, body: { reason } })).error) return;
     setOpen(false);
     setReason('');
     dispatch(toastShown(t('night.reported')));
@@ -29,7 +29,7 @@ export function ReportButton({ nightId }: { nightId: string }) {
       <Button
         title={t('night.report')}
         icon="flag-outline"
-        look="dangerOutlined"
+        look="quiet"
         disabled={offline}
         onPress={() => setOpen(true)}
       />

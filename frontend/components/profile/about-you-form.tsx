@@ -1,13 +1,15 @@
 import { faultsOf, profileChanges } from '@nightlife/contract';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Field, FieldError, TextField } from '@/components/ui/fields';
 import { Panel } from '@/components/ui/rows';
+import { useUniversitySearch } from '@/hooks/use-university-search';
 import { accountApi } from '@/services/api/account';
 import { asRefusal, refusalText } from '@/services/refusals';
 import { layout } from '@/styles/theme';
+import { certainMatch } from '@/utils/find-universities';
 import { UniversityField } from './university-field';
 
 // Three boxes, because a single one cannot tell 01/02 from 02/01.
@@ -23,20 +25,26 @@ export function AboutYouForm() {
   const {
     control,
     getValues,
+    setValue,
     setError,
     clearErrors,
     formState: { errors },
   } = useForm({
-    defaultValues: { displayName: '', day: '', month: '', year: '', universityIds: [] as string[] },
+    defaultValues: { displayName: '', day: '', month: '', year: '', universityIds: [] as string[], universityText: '' },
   });
+  const typedUniversity = useWatch({ control, name: 'universityText' });
+  const { find } = useUniversitySearch();
 
   async function submit() {
     clearErrors();
-    const { displayName, day, month, year, universityIds } = getValues();
+    const { displayName, day, month, year, universityIds, universityText } = getValues();
+    const universityId = universityIds[0] ?? certainMatch(find(universityText))?.id ?? null;
+    if (!universityId && universityText.trim())
+      return setError('universityText', { message: t('onboarding.universityUnchosen') });
     const birthDate = [year, month, day].map((part) => part.trim().padStart(2, '0')).join('-');
-    const parsed = profileChanges.safeParse({ displayName, birthDate, universityId: universityIds[0] ?? null });
+    const parsed = profileChanges.safeParse({ displayName, birthDate, universityId });
     const error = parsed.data
-      ? (await updateMe(parsed.data)).error
+      ? (await updateMe({ body: parsed.data })).error
       : { code: 'invalid', fields: faultsOf(parsed.error.issues) };
     if (!error) return;
     const { fields } = asRefusal(error);
@@ -90,7 +98,17 @@ export function AboutYouForm() {
         control={control}
         name="universityIds"
         render={({ field }) => (
-          <UniversityField label={t('onboarding.university')} chosenIds={field.value} onChange={field.onChange} />
+          <UniversityField
+            label={t('onboarding.university')}
+            chosenIds={field.value}
+            onChange={field.onChange}
+            text={typedUniversity}
+            onChangeText={(text) => {
+              clearErrors('universityText');
+              setValue('universityText', text);
+            }}
+            error={errors.universityText?.message}
+          />
         )}
       />
       <FieldError error={errors.root?.message} />

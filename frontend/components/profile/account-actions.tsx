@@ -20,7 +20,7 @@ export function RolePanel() {
   const [becomeOrganizer, request] = accountApi.useBecomeOrganizerMutation();
 
   async function accept() {
-    if ((await becomeOrganizer()).error) return;
+    if ((await becomeOrganizer({ body: { acceptTerms: true } })).error) return;
     setAskingTerms(false);
     navigation.navigate('MyNights');
   }

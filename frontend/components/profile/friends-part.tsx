@@ -6,9 +6,10 @@ import { SectionList } from 'react-native';
 import { SearchField } from '@/components/ui/fields';
 import { Notice, Pending } from '@/components/ui/states';
 import { Heading } from '@/components/ui/text';
+import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useMe } from '@/hooks/use-me';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useSearch } from '@/hooks/use-search';
+import { useSteady } from '@/hooks/use-steady';
 import { friendsApi } from '@/services/api/friends';
 import { layout } from '@/styles/theme';
 import { PersonRow } from './person-row';
@@ -18,10 +19,10 @@ export function FriendsPart() {
   const { tag } = useMe();
   const search = useSearch();
   const searching = search.query.length >= LIMITS.peopleQuery;
-  const found = friendsApi.usePeopleQuery(searching ? search.query : skipToken);
+  const found = friendsApi.usePeopleQuery(searching ? { q: search.query } : skipToken);
   const friends = friendsApi.useFriendsQuery();
   const circle = friends.data;
-  useRefetchOnFocus(friends.refetch);
+  useKeptFresh(friends);
 
   function sections(): { title?: string; data: Person[] }[] {
     if (!circle) return [];
@@ -39,17 +40,24 @@ export function FriendsPart() {
     return <Notice icon="person-add" text={t(searching ? 'common.noMatches' : 'friends.none')} />;
   }
 
+  const { steady, touchHandlers } = useSteady({ circle, sections: sections().filter(({ data }) => data.length > 0) });
   return (
     <SectionList
-      sections={sections().filter(({ data }) => data.length > 0)}
+      {...touchHandlers}
+      sections={steady.sections}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PersonRow person={item} circle={circle!} />}
+      renderItem={({ item }) => <PersonRow person={item} circle={steady.circle!} />}
       renderSectionHeader={({ section: { title } }) => (title ? <Heading tone="action">{title}</Heading> : null)}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.padded, layout.stack]}
       ListHeaderComponent={
-        <SearchField label={t('friends.search')} hint={t('friends.searchHint', { tag })} {...search.input} />
+        <SearchField
+          label={t('friends.search')}
+          placeholder={t('friends.searchPlaceholder')}
+          hint={t('friends.searchHint', { tag })}
+          {...search.input}
+        />
       }
       ListEmptyComponent={emptyState()}
     />

@@ -32,14 +32,15 @@ export function PersonRow({ person: { id, displayName, tag }, circle }: { person
     if (requestId) {
       return (
         <>
-          {action('decline', () => attempt(answer({ requestId, status: 'declined' })))}
-          {action('accept', () => attempt(answer({ requestId, status: 'accepted' })))}
+          {action('decline', () => attempt(answer({ id: requestId, body: { status: 'declined' } })))}
+          {action('accept', () => attempt(answer({ id: requestId, body: { status: 'accepted' } })))}
         </>
       );
     }
     if (circle.friends.some((friend) => friend.id === id)) return action('remove', () => setRemoving(true));
-    if (circle.outgoing.some(({ user }) => user.id === id)) return action('withdraw', () => attempt(remove(id)));
-    return action('add', () => attempt(request(id)));
+    if (circle.outgoing.some(({ user }) => user.id === id))
+      return action('withdraw', () => attempt(remove({ userId: id })));
+    return action('add', () => attempt(request({ body: { userId: id } })));
   }
 
   return (
@@ -51,7 +52,7 @@ export function PersonRow({ person: { id, displayName, tag }, circle }: { person
           text={t('friends.removeWarning')}
           action={t('friends.remove')}
           request={removal}
-          onConfirm={async () => setRemoving(Boolean((await remove(id)).error))}
+          onConfirm={async () => setRemoving(Boolean((await remove({ userId: id })).error))}
           onClose={() => setRemoving(false)}
         />
       )}

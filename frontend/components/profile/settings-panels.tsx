@@ -17,14 +17,14 @@ import { chooseCity, chooseLocation } from '@/services/locator';
 import { savePreferences } from '@/services/profile';
 import { refusalText } from '@/services/refusals';
 import { layout } from '@/styles/theme';
-import { UniversityField } from './university-field';
+import { UniversitySetting } from './university-setting';
 
 function NameField() {
   const { t } = useTranslation();
   const { displayName } = useMe();
   const [typed, setTyped] = useState<string>();
   const [updateMe, { isLoading, error }] = accountApi.useUpdateMeMutation();
-  const save = async () => void ((await updateMe({ displayName: typed })).data && setTyped(undefined));
+  const save = async () => void ((await updateMe({ body: { displayName: typed } })).data && setTyped(undefined));
   return (
     <>
       <TextField
@@ -42,7 +42,7 @@ function NameField() {
 export function SettingsPanel() {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
-  const { universityId, cityId, locationEnabled } = useMe();
+  const { cityId, locationEnabled } = useMe();
   const { fault } = usePlace();
   const city = useCity(cityId);
   const [choosing, setChoosing] = useState(false);
@@ -55,11 +55,7 @@ export function SettingsPanel() {
   return (
     <Panel title={t('profile.settings')}>
       <NameField />
-      <UniversityField
-        label={t('onboarding.university')}
-        chosenIds={universityId ? [universityId] : []}
-        onChange={([id]) => dispatch(savePreferences({ universityId: id ?? null }))}
-      />
+      <UniversitySetting />
       <Row title={t('place.city')} detail={city?.name} onPress={() => setChoosing(true)} />
       <SwitchRow title={t('place.useLocation')} value={locationEnabled} onChange={switchLocation} />
       {fault && <LocationFaultBanner fault={fault} />}
@@ -93,7 +89,7 @@ export function AlertSettingsPanel() {
             key={kind}
             title={t(`alertSettings.${kind}`)}
             value={alerts[kind]}
-            onChange={(on) => dispatch(savePreferences({ alerts: { ...alerts, [kind]: on } }))}
+            onChange={(on) => dispatch(savePreferences({ alerts: { [kind]: on } }))}
           />
         ))}
       </View>

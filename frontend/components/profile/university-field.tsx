@@ -1,5 +1,3 @@
-import { matchesQuery } from '@nightlife/contract/search-text';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
@@ -7,38 +5,40 @@ import { Field, SearchField } from '@/components/ui/fields';
 import { Row } from '@/components/ui/rows';
 import { Pending } from '@/components/ui/states';
 import { Words } from '@/components/ui/text';
-import { useCities } from '@/hooks/use-me';
-import { catalogApi } from '@/services/api/catalog';
+import { useUniversitySearch } from '@/hooks/use-university-search';
+import { certainMatch } from '@/utils/find-universities';
 
-const MOST_SUGGESTIONS = 6;
+const MOST_SUGGESTIONS = 7;
 
 interface UniversityFieldProps {
   label: string;
   chosenIds: string[];
   onChange: (ids: string[]) => void;
+  /** What is typed and not yet chosen. Its form holds it, so that it is never dropped unnoticed. */
+  text: string;
+  onChangeText: (text: string) => void;
   many?: boolean;
   error?: string;
   disabled?: boolean;
 }
 
 /** A searchable list of universities, of which one or many can be chosen. */
-export function UniversityField({ label, chosenIds, onChange, many, error, disabled }: UniversityFieldProps) {
+export function UniversityField({
+  label,
+  chosenIds,
+  onChange,
+  text,
+  onChangeText,
+  many,
+  error,
+  disabled,
+}: UniversityFieldProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = catalogApi.useUniversitiesQuery();
-  const cities = useCities();
+  const { query, find } = useUniversitySearch();
   if (!query.data) return <Pending query={query} />;
 
   const chosen = query.data.filter(({ id }) => chosenIds.includes(id));
-  const isShortName = (shortName: string) =>
-    Number(shortName.length === text.trim().length && matchesQuery(shortName, text));
-  const matches = query.data
-    .filter(
-      ({ id, name, shortName, cityId }) =>
-        !chosenIds.includes(id) &&
-        matchesQuery(`${name} ${shortName} ${cities?.find((city) => city.id === cityId)?.name}`, text),
-    )
-    .sort((a, b) => isShortName(b.shortName) - isShortName(a.shortName));
+  const matches = find(text).filter(({ university }) => !chosenIds.includes(university.id));
   const chosenRows = chosen.map(({ id, name, shortName }) => (
     <Row key={id} icon="school-outline" title={name} detail={shortName}>
       <IconButton
@@ -51,9 +51,10 @@ export function UniversityField({ label, chosenIds, onChange, many, error, disab
   ));
   if (!many && chosen.length > 0) return <Field label={label}>{chosenRows}</Field>;
 
-  function choose(id: string) {
+  function choose(id: string | undefined) {
+    if (!id) return;
     onChange(many ? [...chosenIds, id] : [id]);
-    setText('');
+    onChangeText('');
   }
   return (
     <View>
@@ -62,7 +63,8 @@ export function UniversityField({ label, chosenIds, onChange, many, error, disab
         label={label}
         placeholder={t('onboarding.universityHint')}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
+        onSubmitEditing={() => choose(certainMatch(matches)?.id)}
         error={error}
         editable={!disabled}
       />
@@ -71,12 +73,16 @@ export function UniversityField({ label, chosenIds, onChange, many, error, disab
           {t('common.noMatches')}
         </Words>
       )}
-      {text.trim() !== '' &&
-        !disabled &&
+      {!disabled &&
         matches
           .slice(0, MOST_SUGGESTIONS)
-          .map(({ id, name, shortName }) => (
-            <Row key={id} title={name} detail={shortName} onPress={() => choose(id)} />
+          .map(({ university: { id, name, shortName }, alias }) => (
+            <Row
+              key={id}
+              title={name}
+              detail={alias ? `${shortName} · ${alias}` : shortName}
+              onPress={() => choose(id)}
+            />
           ))}
     </View>
   );

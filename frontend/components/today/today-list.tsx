@@ -1,30 +1,36 @@
-import type { Card, Section } from '@nightlife/contract';
 import { LIMITS } from '@nightlife/contract/vocabulary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, View, type ViewToken } from 'react-native';
+import { FlatList, Platform, RefreshControl, View, type ViewToken } from 'react-native';
 import { NightCard } from '@/components/nights/night-card';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Heading, Words } from '@/components/ui/text';
 import { useWatchedNights } from '@/hooks/use-live-counts';
+import { useSteady } from '@/hooks/use-steady';
 import type { useToday } from '@/hooks/use-today';
 import { GUTTER, layout, RADII, themedStyles, usePalette } from '@/styles/theme';
+import { dayText } from '@/utils/night-text';
 import { todayRows, type Fold, type TodayRow } from '@/utils/today-rows';
+import type { Sections } from '@/utils/today-sections';
 
 // The watched nights follow the scroll in steps, so that each row does not send a message.
 const WATCH_STEP = 50;
+// On phones, a card that arrives above those in view does not push them down. Browsers do that by themselves.
+const KEEP_PLACE = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
 interface TodayListProps {
   today: ReturnType<typeof useToday>;
-  cards: Record<Section, Card[]>;
+  cards: Sections;
+  /** The person's own marks, which may be in any city. */
+  marksOnly: boolean;
   /** Far nights start unfolded for someone who is far from every city. */
   unfolded: boolean;
   header: ReactElement | null;
 }
 
-export function TodayList({ today, cards, unfolded, header }: TodayListProps) {
+export function TodayList({ today, cards, marksOnly, unfolded, header }: TodayListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { action } = usePalette();
@@ -34,7 +40,12 @@ export function TodayList({ today, cards, unfolded, header }: TodayListProps) {
     setWatchFrom(Math.max(0, Math.floor((viewableItems[0]?.index ?? 0) / WATCH_STEP) - 1) * WATCH_STEP);
   });
 
-  const rows = todayRows(cards, today.hasMore, (fold) => folds[fold] ?? (unfolded && fold.endsWith('far')));
+  const { steady, touchHandlers } = useSteady(cards);
+  const rows = todayRows(steady, {
+    hasMore: today.hasMore,
+    isOpen: (fold) => folds[fold] ?? (marksOnly || (unfolded && fold.endsWith('far'))),
+    complete: today.confirmed && !marksOnly && !today.narrowed,
+  });
   useWatchedNights(
     rows
       .slice(watchFrom, watchFrom + LIMITS.watchedNights)
@@ -45,7 +56,13 @@ export function TodayList({ today, cards, unfolded, header }: TodayListProps) {
     const sectionName = t(`today.${row.section}`);
     switch (row.kind) {
       case 'card':
-        return <NightCard card={row.card} />;
+        return <NightCard card={row.card} nameCity={row.far || marksOnly} dayIsKnown={row.section !== 'weekend'} />;
+      case 'day':
+        return (
+          <Heading level={3} size="label" tone="hint">
+            {row.isTomorrow ? t('today.tomorrow', { date: dayText(t, row.date) }) : dayText(t, row.date)}
+          </Heading>
+        );
       case 'quiet':
         return <Words tone="hint">{t('today.quiet')}</Words>;
       case 'heading':
@@ -93,11 +110,15 @@ export function TodayList({ today, cards, unfolded, header }: TodayListProps) {
   return (
     <FlatList
       testID="today-list"
+      {...touchHandlers}
       data={rows}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       initialNumToRender={9}
       windowSize={5}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={10}
+      maintainVisibleContentPosition={KEEP_PLACE}
       onViewableItemsChanged={onViewableItemsChanged}
       refreshControl={<RefreshControl refreshing={today.refreshing} onRefresh={today.refresh} tintColor={action} />}
       contentContainerStyle={[layout.column, styles.content]}

@@ -9,6 +9,7 @@ const LOOKS = {
   outlined: { fill: 'surface', border: 'action', ink: 'action' },
   highlighted: { fill: 'highlight', border: 'highlight', ink: 'onHighlight' },
   danger: { fill: 'danger', border: 'danger', ink: 'onDanger' },
+  quiet: { fill: 'page', border: 'page', ink: 'hint' },
   dangerOutlined: { fill: 'surface', border: 'danger', ink: 'danger' },
 } satisfies Record<string, Record<string, keyof Palette>>;
 

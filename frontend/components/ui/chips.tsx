@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, layout, RADII, usePalette, useWide, type Palette } from '@/styles/theme';
+import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Words } from './text';
@@ -33,18 +35,32 @@ export function Chip({ title, active, onPress, role = 'checkbox', icon }: ChipPr
   );
 }
 
+/** Always one row. A mouse cannot swipe sideways, so on a wide screen arrows move what does not fit. */
 export function ChipRow({ children }: { children: ReactNode }) {
-  // A mouse cannot swipe sideways.
-  if (useWide()) return <View style={[layout.column, styles.row, styles.wrapped]}>{children}</View>;
+  const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const arrows = useWide() && contentWidth > width + 1;
+  const move = (direction: 1 | -1) => scroller.current?.scrollTo({ x: offset.current + direction * 0.7 * width });
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={[layout.column, styles.strip]}
-      contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
+    <View style={[layout.column, styles.strip]}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.x)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
+        contentContainerStyle={styles.row}
+      >
+        {children}
+      </ScrollView>
+      {arrows && <IconButton icon="chevron-back" label={t('common.earlierChips')} onPress={() => move(-1)} />}
+      {arrows && <IconButton icon="chevron-forward" label={t('common.moreChips')} onPress={() => move(1)} />}
+    </View>
   );
 }
 
@@ -89,9 +105,8 @@ export function Badge({ text, fill = 'tint' }: { text: string; fill?: keyof type
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flexDirection: 'row', alignItems: 'center' },
   row: { paddingHorizontal: GUTTER, paddingVertical: 4, columnGap: 8 },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -101,5 +116,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  badge: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: RADII.badge },
+  badge: { flexShrink: 1, paddingHorizontal: 7, paddingVertical: 2, borderRadius: RADII.badge },
 });

@@ -40,6 +40,8 @@ interface ConfirmationProps {
   title: string;
   text: string;
   action: string;
+  /** In place of "Cancel", where that could be read as the action. */
+  dismissal?: string;
   harmless?: boolean;
   /** The request that confirming starts. */
   request?: { isLoading: boolean; error?: unknown };
@@ -47,14 +49,23 @@ interface ConfirmationProps {
   onClose: () => void;
 }
 
-export function Confirmation({ title, text, action, harmless, request, onConfirm, onClose }: ConfirmationProps) {
+export function Confirmation({
+  title,
+  text,
+  action,
+  dismissal,
+  harmless,
+  request,
+  onConfirm,
+  onClose,
+}: ConfirmationProps) {
   const { t } = useTranslation();
   return (
     <Dialog title={title} onClose={onClose}>
       <Words>{text}</Words>
       <FieldError error={request?.error ? refusalText(request.error) : undefined} />
       <View style={layout.row}>
-        <Button title={t('common.cancel')} look="outlined" onPress={onClose} style={layout.fill} />
+        <Button title={dismissal ?? t('common.cancel')} look="outlined" onPress={onClose} style={layout.fill} />
         <Button
           title={action}
           look={harmless ? 'filled' : 'danger'}

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useSurfaces } from '@/styles/theme';
+import { Icon, type IconName } from './icon';
 import { Words } from './text';
 
 export interface FieldProps {
@@ -33,27 +34,51 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   );
 }
 
-export function TextField({ label, hint, error, style, ...input }: FieldProps & TextInputProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  style,
+  ...input
+}: FieldProps & TextInputProps & { icon?: IconName }) {
   const palette = usePalette();
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.hint}
-        {...input}
-        style={[
-          useSurfaces().control,
-          Boolean(error) && { borderColor: palette.danger },
-          input.multiline && styles.multiline,
-          style,
-        ]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.hint}
+          {...input}
+          style={[
+            useSurfaces().control,
+            Boolean(error) && { borderColor: palette.danger },
+            input.multiline && styles.multiline,
+            icon && styles.besideIcon,
+            style,
+          ]}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} tone="hint" />
+          </View>
+        )}
+      </View>
     </Field>
   );
 }
 
-export function SearchField(props: FieldProps & TextInputProps) {
-  return <TextField autoCorrect={false} autoCapitalize="none" enterKeyHint="search" maxLength={200} {...props} />;
+export function SearchField(props: FieldProps & TextInputProps & { placeholder: string }) {
+  return (
+    <TextField
+      icon="search"
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      maxLength={200}
+      {...props}
+    />
+  );
 }
 
 interface SelectProps extends FieldProps {
@@ -91,5 +116,7 @@ export function SelectField({ prompt, options, value, onChange, disabled, ...fie
 
 const styles = StyleSheet.create({
   field: { gap: 5 },
+  icon: { position: 'absolute', top: 0, bottom: 0, left: 13, justifyContent: 'center', pointerEvents: 'none' },
+  besideIcon: { paddingLeft: 42 },
   multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });

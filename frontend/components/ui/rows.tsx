@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { layout, usePalette, useSurfaces } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Heading, Words } from './text';
 
-export function Panel({ title, children }: { title?: string; children: ReactNode }) {
+export function Panel({ title, children, ref }: { title?: string; children: ReactNode; ref?: Ref<View> }) {
   return (
-    <View style={[useSurfaces().card, layout.padded]}>
+    <View ref={ref} style={[useSurfaces().card, layout.padded]}>
       {title && <Heading>{title}</Heading>}
       {children}
     </View>

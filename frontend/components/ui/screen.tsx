@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -84,9 +84,14 @@ export function BannerSlot({ children }: { children: ReactNode }) {
   return <View style={[layout.column, useStyles().bannerSlot]}>{children}</View>;
 }
 
-export function Page({ children }: { children: ReactNode }) {
+export function Page({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={[layout.column, layout.padded]}>
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={[layout.column, layout.padded]}
+    >
       {children}
     </ScrollView>
   );

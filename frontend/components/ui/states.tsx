@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { refusalText } from '@/services/refusals';
-import { GUTTER, layout, RADII, themedStyles, usePalette } from '@/styles/theme';
+import { GUTTER, layout, RADII, themedStyles, usePalette, useSurfaces } from '@/styles/theme';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Words } from './text';
@@ -39,6 +39,14 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry: () => unk
     <Notice icon="alert-circle-outline" text={refusalText(error)}>
       <Button title={t('common.retry')} icon="refresh" onPress={() => onRetry()} />
     </Notice>
+  );
+}
+
+export function Crashed({ resetErrorBoundary }: { resetErrorBoundary: () => void }) {
+  return (
+    <View style={[useSurfaces().page, { justifyContent: 'center' }]}>
+      <Failure error={undefined} onRetry={resetErrorBoundary} />
+    </View>
   );
 }
 

@@ -1,29 +1,41 @@
-import type { Alert, Me, Page, ProfileChanges } from '@nightlife/contract';
-import { api, paged } from './base';
+import type { Input, Me } from '@nightlife/contract';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { api, calls, lists, onceFetched, pages } from './base';
+
+async function keepProfile(
+  _: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Me }> },
+): Promise<void> {
+  const answer = await queryFulfilled.catch(() => undefined);
+  if (answer)
+    dispatch(
+      accountApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value: answer.data }], {
+        ignoreEarlierFetches: true,
+      }),
+    );
+}
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    checkHealth: build.mutation<unknown, void>({ query: () => ({ path: '/health' }) }),
-    appConfig: build.query<{ mapboxToken: string | null }, void>({
-      query: () => ({ path: '/config' }),
-      providesTags: ['Catalog'],
-      keepUnusedDataFor: 86_400,
+    checkHealth: build.mutation(calls('GET /health')),
+    appConfig: build.query({ ...calls('GET /config'), providesTags: ['Catalog'], keepUnusedDataFor: 86_400 }),
+    openSession: build.mutation(calls('POST /auth/session')),
+    me: build.query({ ...calls('GET /me'), providesTags: onceFetched('Me') }),
+    updateMe: build.mutation<Me, Input<'PATCH /me'>>({
+      ...calls('PATCH /me'),
+      onQueryStarted: keepProfile,
+      invalidatesTags: (me, _, { body }) => (me && 'universityId' in body ? ['Lists', 'Night', 'Alerts'] : []),
     }),
-    openSession: build.mutation<{ token: string }, { code: string; codeVerifier: string }>({
-      query: (body) => ({ path: '/auth/session', method: 'POST', body }),
+    lostMarks: build.mutation(lists('GET /me/lost-marks')),
+    becomeOrganizer: build.mutation<Me, Input<'POST /me/organizer'>>({
+      ...calls('POST /me/organizer'),
+      onQueryStarted: keepProfile,
     }),
-    me: build.query<Me, void>({ query: () => ({ path: '/me' }), providesTags: ['Me'] }),
-    updateMe: build.mutation<Me, ProfileChanges>({
-      query: (body) => ({ path: '/me', method: 'PATCH', body }),
-      invalidatesTags: (me, _, changes) => (me && 'universityId' in changes ? ['Lists', 'Night'] : []),
-    }),
-    becomeOrganizer: build.mutation<Me, void>({
-      query: () => ({ path: '/me/organizer', method: 'POST', body: { acceptTerms: true } }),
-    }),
-    deleteMe: build.mutation<null, void>({ query: () => ({ path: '/me', method: 'DELETE' }) }),
-    alerts: build.infiniteQuery<Page<Alert>, void, string | null>({
-      ...paged(() => ({ path: '/notifications' })),
-      providesTags: ['Alerts'],
+    deleteMe: build.mutation(calls('DELETE /me')),
+    alerts: build.infiniteQuery({ ...pages('GET /notifications'), providesTags: onceFetched('Alerts') }),
+    readAlerts: build.mutation({
+      ...calls('POST /notifications/read'),
+      invalidatesTags: (_, error) => (error ? [] : ['Alerts']),
     }),
   }),
 });

@@ -1,70 +1,68 @@
-import type { FieldFaults, Page, ProblemBody, ProblemCode } from '@nightlife/contract';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { apiUrl, type QueryParams } from '@/services/server-address';
+import type { FieldFaults, Input, Output, Page, ProblemBody, ProblemCode, Route } from '@nightlife/contract';
+import { API_PREFIX } from '@nightlife/contract/vocabulary';
+import {
+  createApi,
+  fetchBaseQuery,
+  type BaseQueryFn,
+  type FetchArgs,
+  type FetchBaseQueryError,
+} from '@reduxjs/toolkit/query/react';
+import { SERVER_URL } from '@/services/server-address';
+import { countsLoaded, splitCounts, type Uncounted } from '@/store/counts';
 import { offlineChanged } from '@/store/notices';
 import { sessionEnded } from '@/store/session';
-
-export interface Call {
-  path: string;
-  method?: 'POST' | 'PATCH' | 'DELETE';
-  params?: QueryParams;
-  body?: object;
-}
 
 export interface Refusal {
   code: ProblemCode | 'offline';
   fields?: FieldFaults;
 }
 
-const PATIENCE_MS = 10_000;
-const UPLOAD_PATIENCE_MS = 120_000;
+/** A route's answer as the cache holds it. */
+export type Answer<R extends Route> = Uncounted<Output<R>>;
 
-async function exchange(
-  { path, method, params, body }: Call,
-  token?: string,
-): Promise<{ data: unknown } | { error: Refusal }> {
-  const isUpload = body instanceof FormData;
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), isUpload ? UPLOAD_PATIENCE_MS : PATIENCE_MS);
-  try {
-    const response = await fetch(apiUrl(path, params), {
-      method,
-      signal: patience.signal,
-      body: isUpload ? body : JSON.stringify(body),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && !isUpload && { 'content-type': 'application/json' }),
-      },
-    });
-    if (response.ok) return { data: response.status === 204 ? null : await response.json() };
-    if (response.status > 500) return { error: { code: 'offline' } };
-    // A proxy's own refusal has no code of ours.
-    const problem = (await response.json().catch(() => undefined)) as ProblemBody | undefined;
-    return { error: problem?.error ?? { code: response.status === 413 ? 'too_large' : 'server_error' } };
-  } catch {
-    return { error: { code: 'offline' } };
-  } finally {
-    clearTimeout(timer);
-  }
+const TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+const tokenIn = (state: unknown) => (state as { session: { token?: string } }).session.token;
+
+const fetchJson = fetchBaseQuery({
+  baseUrl: SERVER_URL + API_PREFIX,
+  prepareHeaders(headers, { getState }) {
+    const token = tokenIn(getState());
+    if (token) headers.set('authorization', `Bearer ${token}`);
+  },
+});
+
+function refusalOf(error: FetchBaseQueryError): Refusal {
+  const status = error.status === 'PARSING_ERROR' ? error.originalStatus : error.status;
+  // A page in place of an answer is a network's sign-in portal.
+  if (typeof status !== 'number' || status > 500 || status < 400) return { code: 'offline' };
+  // A proxy's own refusal has no code of ours.
+  return (error.data as ProblemBody | null)?.error ?? { code: status === 413 ? 'too_large' : 'server_error' };
 }
 
-const callServer: BaseQueryFn<Call, unknown, Refusal> = async (call, { dispatch, getState }) => {
-  const tokenNow = () => (getState() as { session: { token?: string } }).session.token;
-  const token = tokenNow();
-  const outcome = await exchange(call, token);
+const callServer: BaseQueryFn<FetchArgs, unknown, Refusal> = async (request, api) => {
+  const { dispatch, getState } = api;
+  const [token, askedAt] = [tokenIn(getState()), performance.now()];
+  const { data, error } = await fetchJson(request, api, {});
   // An answer for an account that has since signed out must not reach the next one.
-  if (tokenNow() !== token) return { error: { code: 'no_session' } };
+  if (tokenIn(getState()) !== token) return { error: { code: 'no_session' } };
 
-  const code = 'error' in outcome ? outcome.error.code : undefined;
-  dispatch(offlineChanged(code === 'offline'));
-  if (code === 'under_age') dispatch(sessionEnded('underAge'));
-  if (code === 'no_session' && token) dispatch(sessionEnded('expired'));
-  return outcome;
+  const refusal = error && refusalOf(error);
+  dispatch(offlineChanged(refusal?.code === 'offline'));
+  if (refusal?.code === 'under_age') dispatch(sessionEnded('underAge'));
+  if (refusal?.code === 'no_session' && token) dispatch(sessionEnded('expired'));
+  if (refusal) return { error: refusal };
+
+  const { rest, counts } = splitCounts(data);
+  if (Object.keys(counts).length > 0) dispatch(countsLoaded({ counts, askedAt }));
+  return { data: rest, meta: {} };
 };
 
 export const TOPICS = [
   'Me',
   'Lists',
+  'Going',
   'Night',
   'Friends',
   'Artists',
@@ -81,15 +79,69 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-export const itemsOf = <Item>(page: Page<Item>) => page.items;
+export type ApiState = { api: ReturnType<typeof api.reducer> };
 
-/** The parts of an infinite query that every paged list shares. */
-export function paged<Args>(callFor: (args: Args) => Call) {
-  return {
-    infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.nextCursor },
-    query({ queryArg, pageParam }: { queryArg: Args; pageParam: string | null }): Call {
-      const call = callFor(queryArg);
-      return { ...call, params: { ...call.params, cursor: pageParam } };
-    },
-  };
+/** A request for a route of the contract. */
+export function call<R extends Route>(route: R, input: Input<R>): FetchArgs {
+  const { body, ...params } = (input ?? {}) as Record<string, unknown>;
+  const [method, path] = route.split(' ') as [string, string];
+  const url = path.replace(/:(\w+)/g, (_, name: string) => {
+    const value = encodeURIComponent(String(params[name]));
+    delete params[name];
+    return value;
+  });
+  return { method, url, params, body, timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS };
 }
+
+/** The parts of an endpoint that is one call. */
+export const calls = <R extends Route>(route: R) => ({
+  query: (input: Input<R>) => call(route, input),
+  transformResponse: (data: unknown) => data as Answer<R>,
+});
+
+type ListRoute = { [R in Route]: Output<R> extends Page<unknown> ? R : never }[Route];
+type ItemOf<R extends ListRoute> = Answer<R> extends Page<infer Item> ? Item : never;
+
+/** The same for a list that comes whole. */
+export const lists = <R extends ListRoute>(route: R) => ({
+  ...calls(route),
+  transformResponse: (page: unknown) => (page as Page<ItemOf<R>>).items,
+});
+
+/** The same for a list that comes in pages. */
+export const pages = <R extends ListRoute>(route: R) => ({
+  infiniteQueryOptions: {
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: Page<ItemOf<R>>) => page.nextCursor,
+  },
+  query: ({ queryArg, pageParam }: { queryArg: Input<R>; pageParam: string | null }) =>
+    call(route, { ...(queryArg as object), cursor: pageParam ?? undefined } as Input<R>),
+  transformResponse: (page: unknown) => page as Page<ItemOf<R>>,
+});
+
+export type Get = <R extends Route>(route: R, input: Input<R>) => Promise<Answer<R>>;
+
+/** The parts of an endpoint that makes several calls, and fails with the first that does. */
+export const composed = <Args, Result>(work: (get: Get, args: Args, getState: () => unknown) => Promise<Result>) => ({
+  async queryFn(
+    args: Args,
+    { getState }: { getState: () => unknown },
+    _: unknown,
+    send: (request: FetchArgs) => ReturnType<typeof callServer>,
+  ) {
+    const get: Get = async (route, input) => {
+      const { data, error } = await send(call(route, input));
+      return error ? Promise.reject(error) : (data as never);
+    };
+    return work(get, args, getState).then(
+      (data) => ({ data, meta: {} }),
+      (error: Refusal) => ({ error }),
+    );
+  },
+});
+
+/** For an answer that is kept on the device. The restored copy gets no tag, or an invalidation would discard it unread. */
+export const onceFetched =
+  (...topics: (typeof TOPICS)[number][]) =>
+  (_data: unknown, error: unknown, _args: unknown, meta: unknown) =>
+    meta || error ? topics : [];

@@ -1,17 +1,8 @@
-import type { City, University } from '@nightlife/contract';
-import { api, itemsOf } from './base';
+import { api, lists, onceFetched } from './base';
 
 export const catalogApi = api.injectEndpoints({
   endpoints: (build) => ({
-    cities: build.query<City[], void>({
-      query: () => ({ path: '/cities' }),
-      transformResponse: itemsOf<City>,
-      providesTags: ['Catalog'],
-    }),
-    universities: build.query<University[], void>({
-      query: () => ({ path: '/universities' }),
-      transformResponse: itemsOf<University>,
-      providesTags: ['Catalog'],
-    }),
+    cities: build.query({ ...lists('GET /cities'), providesTags: onceFetched('Catalog') }),
+    universities: build.query({ ...lists('GET /universities'), providesTags: onceFetched('Catalog') }),
   }),
 });

@@ -1,75 +1,43 @@
-import type { Card, GoingState, NightDetail, OccurrenceRef, Page, Pin, Section, Today } from '@nightlife/contract';
-import { LIMITS, SECTIONS } from '@nightlife/contract/vocabulary';
-import { api, itemsOf, type Call } from './base';
+import type { OccurrenceRef } from '@nightlife/contract';
+import { api, call, calls, composed, lists, onceFetched, pages, type Answer, type ApiState } from './base';
+import { keptCard } from './today';
 
-export type ListPlace = { lat?: number; lng?: number; cityId?: string };
-export type TodayArgs = ListPlace & { type?: string; myUniversity?: boolean };
+export type NightView = Answer<'GET /nights/:id'>;
 
-const nextPageCall = (args: TodayArgs, scope: Section, cursor: string, limit?: number): Call => ({
-  path: '/nights',
-  params: { ...args, scope, cursor, limit },
-});
-
-export function appendPage(list: Page<Card>, more: Page<Card>) {
-  list.items.push(...more.items);
-  list.nextCursor = more.nextCursor;
+interface NightArgs {
+  id: string;
+  date?: string;
 }
 
 export const nightsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    today: build.query<Today, TodayArgs>({
-      async queryFn(args, { getState }, _, call) {
-        const { data, error } = await call({ path: '/today', params: args });
-        if (error) return { error };
-        const today = data as Today;
-        // A refresh loads as far as the person had paged, so that the list does not shrink under them.
-        const before = shownToday(getState(), args);
-        for (const section of SECTIONS) {
-          const list = today[section];
-          const missing = () => (before?.[section].items.length ?? 0) - list.items.length;
-          while (list.nextCursor && missing() > 0) {
-            const more = await call(nextPageCall(args, section, list.nextCursor, Math.min(missing(), LIMITS.page.max)));
-            if (more.error) return { error: more.error };
-            appendPage(list, more.data as Page<Card>);
-          }
-        }
-        return { data: today };
-      },
-      providesTags: ['Lists'],
+    pins: build.query({
+      ...lists('GET /nights/pins'),
+      providesTags: onceFetched('Lists'),
+      keepUnusedDataFor: Infinity,
     }),
-    nextPage: build.mutation<Page<Card>, { args: TodayArgs; section: Section; cursor: string }>({
-      query: ({ args, section, cursor }) => nextPageCall(args, section, cursor),
+    searchNights: build.infiniteQuery({ ...pages('GET /nights/search'), providesTags: ['Lists'] }),
+    night: build.query({
+      ...composed((get, { id, date }: NightArgs, getState) => {
+        // An occurrence that is known already is asked for by its number, and so is followed if it has moved.
+        const known = date ? (shownNight(getState(), { id, date }) ?? keptCard(getState(), id, date)) : undefined;
+        return get('GET /nights/:id', known ? { id, sequence: known.sequence } : { id, occurrenceDate: date });
+      }),
+      providesTags: (_, __, { id }) => [{ type: 'Night', id }],
+      keepUnusedDataFor: 0,
     }),
-    pins: build.query<Pin[], void>({
-      query: () => ({ path: '/nights/pins' }),
-      transformResponse: itemsOf<Pin>,
-      providesTags: ['Lists'],
-    }),
-    night: build.query<NightDetail, { id: string; occurrenceDate?: string; lat?: number; lng?: number }>({
-      async queryFn({ id, ...params }, _, __, call) {
-        const path = `/nights/${encodeURIComponent(id)}`;
-        let { data, error } = await call({ path, params });
-        // The night may have moved to another date since the link was made.
-        if (error?.code === 'not_found' && params.occurrenceDate)
-          ({ data, error } = await call({ path, params: { ...params, occurrenceDate: null } }));
-        return error ? { error } : { data: data as NightDetail };
-      },
+    dates: build.infiniteQuery({
+      ...pages('GET /nights/:id/dates'),
       providesTags: (_, __, { id }) => [{ type: 'Night', id }],
     }),
-    setGoing: build.mutation<GoingState, OccurrenceRef & { going: boolean }>({
-      query: ({ nightId, occurrenceDate, going }) => ({
-        path: `/nights/${nightId}/going`,
-        method: going ? 'POST' : 'DELETE',
-        params: { occurrenceDate },
-      }),
+    setGoing: build.mutation<Answer<'POST /nights/:id/going'>, OccurrenceRef & { going: boolean }>({
+      query: ({ nightId: id, occurrenceDate, going }) =>
+        call(going ? 'POST /nights/:id/going' : 'DELETE /nights/:id/going', { id, occurrenceDate }),
     }),
-    reportNight: build.mutation<null, { id: string; reason: string }>({
-      query: ({ id, reason }) => ({ path: `/nights/${id}/report`, method: 'POST', body: { reason } }),
-      invalidatesTags: ['Reports'],
-    }),
+    reportNight: build.mutation({ ...calls('POST /nights/:id/report'), invalidatesTags: ['Reports'] }),
   }),
 });
 
-function shownToday(state: unknown, args: TodayArgs): Today | undefined {
-  return nightsApi.endpoints.today.select(args)(state as { api: ReturnType<typeof api.reducer> }).data;
+function shownNight(state: unknown, args: NightArgs): NightView | undefined {
+  return nightsApi.endpoints.night.select(args)(state as ApiState).data;
 }
