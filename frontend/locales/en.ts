@@ -29,6 +29,7 @@ export const english = {
     requests_other: '{{count}} friend requests',
     alerts_one: '{{count}} new alert',
     alerts_other: '{{count}} new alerts',
+    waiting: '{{total}} waiting',
   },
   welcome: {
     title: 'Where to tonight?',

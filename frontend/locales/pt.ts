@@ -31,6 +31,7 @@ export const portuguese: typeof english = {
     requests_other: '{{count}} pedidos de amizade',
     alerts_one: '{{count}} alerta novo',
     alerts_other: '{{count}} alertas novos',
+    waiting: '{{total}} por ver',
   },
   welcome: {
     title: 'Onde vamos hoje?',

@@ -21,10 +21,12 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
   const { t } = useTranslation();
   const styles = useStyles();
   const { requests, alerts } = useWaiting();
-  const waiting = [
-    requests > 0 && t('tabs.requests', { count: requests }),
-    alerts > 0 && t('tabs.alerts', { count: alerts }),
-  ];
+  // Only the first page of alerts is counted.
+  const total = requests + alerts > 9 ? '9+' : String(requests + alerts);
+  const waiting =
+    total === '9+' || (requests > 0 && alerts > 0)
+      ? t('tabs.waiting', { total })
+      : t(requests > 0 ? 'tabs.requests' : 'tabs.alerts', { count: requests + alerts });
 
   return (
     <View
@@ -46,7 +48,7 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
             key={name}
             role="tab"
             aria-selected={selected}
-            label={count > 0 ? [title, ...waiting].filter(Boolean).join(', ') : title}
+            label={count > 0 ? `${title}, ${waiting}` : title}
             onPress={() => navigation.navigate(name, route.params)}
             style={[styles.tab, wide ? styles.railTab : styles.pillTab, selected && styles.selected]}
           >
@@ -56,7 +58,7 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
             </Words>
             {count > 0 && (
               <View style={styles.count}>
-                <Badge text={String(count)} fill="highlight" />
+                <Badge text={total} fill="highlight" />
               </View>
             )}
           </Tappable>

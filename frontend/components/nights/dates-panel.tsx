@@ -20,7 +20,12 @@ function DateRow({ date, shown, onOpen }: { date: ListedDate; shown: NightView; 
   const differences = [date.title !== shown.title && date.title, date.venueName !== shown.venueName && date.venueName];
   const detail = [...differences, goingCount > 0 ? t('night.going', { count: goingCount }) : t('night.nobody')];
   return (
-    <Row title={startText(t, date)} detail={detail.filter(Boolean).join(' · ')} onPress={onOpen}>
+    <Row
+      icon="calendar-outline"
+      title={startText(t, date)}
+      detail={detail.filter(Boolean).join(' · ')}
+      onPress={onOpen}
+    >
       {shown.status === 'published' && (
         <GoingToggle night={date} label={t('night.imGoingOn', { date: startText(t, date) })} />
       )}

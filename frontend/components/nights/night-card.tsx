@@ -41,7 +41,7 @@ export const NightCard = memo(function NightCard({ card, nameCity, dayIsKnown }:
   return (
     <PosterCard
       thumbnailUrl={card.thumbnailUrl}
-      label={[card.title, time, distance, venue, crowd, type, friends && `${t('night.friendsGoing')}: ${friends}`, own]}
+      label={[card.title, time, distance, venue, crowd, type, friends, own, friends && t('night.friendsGoing')]}
       onPress={() => navigation.navigate('Night', { id: card.id, date: card.occurrenceDate })}
     >
       <Words size="heading" numberOfLines={2}>

@@ -16,8 +16,7 @@ export function Thumbnail({
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.frame}>
-      <Icon name="image-outline" size={24} tone="hint" />
-      {path && (
+      {path ? (
         <Image
           accessibilityLabel=""
           source={posterSource(path)}
@@ -25,6 +24,8 @@ export function Thumbnail({
           contentFit={contentFit}
           style={styles.picture}
         />
+      ) : (
+        <Icon name="image-outline" size={24} tone="hint" />
       )}
     </View>
   );

@@ -47,7 +47,9 @@ function AlertRow({ alert, isNew }: { alert: Alert; isNew: boolean }) {
     <Row
       icon={alert.changes.includes('venue') ? 'location' : ICONS[alert.kind]}
       title={alertText(t, alert)}
-      detail={[alertDateText(t, alert), age].filter(Boolean).join(' · ')}
+      detail={[alertDateText(t, alert), alert.kind !== 'night_changed' && alert.venueName, age]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={opens ? () => openAlert(alert) : undefined}
     >
       {isNew && <Badge text={t('alerts.new')} fill="highlight" />}

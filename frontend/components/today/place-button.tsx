@@ -22,7 +22,7 @@ export function PlaceButton({
       <View style={useStyles().pill}>
         <Icon name={located ? 'navigate' : 'location'} size={16} tone="onChrome" />
         <Words size="label" tone="onChrome" numberOfLines={1} style={layout.shrink}>
-          {place}
+          {cityName ?? place}
         </Words>
         <Icon name="chevron-down" size={16} tone="onChrome" />
       </View>

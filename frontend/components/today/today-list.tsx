@@ -1,24 +1,23 @@
 import { LIMITS } from '@nightlife/contract/vocabulary';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, RefreshControl, View, type ViewToken } from 'react-native';
+import { View } from 'react-native';
 import { NightCard } from '@/components/nights/night-card';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { LongList } from '@/components/ui/long-list';
 import { Tappable } from '@/components/ui/tappable';
 import { Heading, Words } from '@/components/ui/text';
 import { useWatchedNights } from '@/hooks/use-live-counts';
 import { useSteady } from '@/hooks/use-steady';
 import type { useToday } from '@/hooks/use-today';
-import { GUTTER, layout, RADII, themedStyles, usePalette } from '@/styles/theme';
+import { layout, RADII, themedStyles } from '@/styles/theme';
 import { dayText } from '@/utils/night-text';
 import { todayRows, type Fold, type TodayRow } from '@/utils/today-rows';
 import type { Sections } from '@/utils/today-sections';
 
 // The watched nights follow the scroll in steps, so that each row does not send a message.
 const WATCH_STEP = 50;
-// On phones, a card that arrives above those in view does not push them down. Browsers do that by themselves.
-const KEEP_PLACE = Platform.OS === 'web' ? undefined : { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
 interface TodayListProps {
   today: ReturnType<typeof useToday>;
@@ -33,12 +32,11 @@ interface TodayListProps {
 export function TodayList({ today, cards, marksOnly, unfolded, header }: TodayListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { action } = usePalette();
   const [folds, setFolds] = useState<Partial<Record<Fold, boolean>>>({});
   const [watchFrom, setWatchFrom] = useState(0);
-  const [onViewableItemsChanged] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setWatchFrom(Math.max(0, Math.floor((viewableItems[0]?.index ?? 0) / WATCH_STEP) - 1) * WATCH_STEP);
-  });
+  const [onReach] = useState(
+    () => (index: number) => setWatchFrom(Math.max(0, Math.floor(index / WATCH_STEP) - 1) * WATCH_STEP),
+  );
 
   const { steady, touchHandlers } = useSteady(cards);
   const rows = todayRows(steady, {
@@ -108,26 +106,20 @@ export function TodayList({ today, cards, marksOnly, unfolded, header }: TodayLi
   }
 
   return (
-    <FlatList
+    <LongList
       testID="today-list"
       {...touchHandlers}
-      data={rows}
-      renderItem={({ item }) => renderRow(item)}
-      ListHeaderComponent={header}
-      initialNumToRender={9}
-      windowSize={5}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={10}
-      maintainVisibleContentPosition={KEEP_PLACE}
-      onViewableItemsChanged={onViewableItemsChanged}
-      refreshControl={<RefreshControl refreshing={today.refreshing} onRefresh={today.refresh} tintColor={action} />}
-      contentContainerStyle={[layout.column, styles.content]}
+      rows={rows}
+      renderRow={renderRow}
+      header={header}
+      onReach={onReach}
+      refreshing={today.refreshing}
+      onRefresh={today.refresh}
     />
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 8 },
   heading: { paddingTop: 2 },
   liveDot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: palette.highlight },
   fold: { paddingHorizontal: 14, borderRadius: RADII.control, backgroundColor: palette.tint },

@@ -99,7 +99,7 @@ export function SwitchRow({ title, detail, value, onChange, disabled }: SwitchRo
 
 const styles = StyleSheet.create({
   tight: { gap: 5 },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44 },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44, paddingVertical: 4 },
   card: { paddingHorizontal: 14, paddingVertical: 6 },
   webSwitch: { height: 26, width: 52 },
 });
