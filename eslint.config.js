@@ -4,6 +4,7 @@ import expo from 'eslint-config-expo/flat.js';
 // The backend's layers, lowest first. A file may import only from its own layer and those before it.
 const FEATURES = [
   'geo',
+  'limits',
   'auth',
   'posters',
   'catalog',

@@ -6,6 +6,7 @@ export * from './schemas/accounts';
 export * from './schemas/catalog';
 export * from './schemas/common';
 export * from './schemas/friends';
+export * from './schemas/moderation';
 export * from './schemas/nights';
 export * from './schemas/organizing';
 export * from './schemas/socket';

@@ -5,11 +5,13 @@ export const PROBLEM_STATUS = {
   not_onboarded: 403,
   not_allowed: 403,
   under_age: 403,
+  suspended: 403,
   not_found: 404,
   night_ended: 409,
   night_started: 409,
   night_hidden: 409,
   night_edited: 409,
+  organizer_suspended: 409,
   date_taken: 409,
   wrong_state: 409,
   name_taken: 409,
@@ -17,6 +19,8 @@ export const PROBLEM_STATUS = {
   too_large: 413,
   unsupported_type: 415,
   too_fast: 429,
+  paused: 429,
+  daily_limit: 429,
   server_error: 500,
   database_away: 503,
 } as const;
@@ -33,6 +37,9 @@ export const FIELD_FAULTS = [
   'control_characters',
   'unknown',
   'read_only',
+  'taken',
+  'wrong_password',
+  'common_password',
   'in_the_past',
   'before_start',
   'over_24_hours',
@@ -46,6 +53,13 @@ export const FIELD_FAULTS = [
 export type FieldFault = (typeof FIELD_FAULTS)[number];
 export type FieldFaults = Record<string, FieldFault>;
 
+/** The daily limit that refused a request, how much it allows, and from when the request would pass. */
+export interface ReachedLimit {
+  name: 'nights' | 'nights_at_address' | 'drafts' | 'artists' | 'posters' | 'reports' | 'university_changes';
+  allowed: number;
+  liftsAt: string;
+}
+
 export interface ProblemBody {
-  error: { code: ProblemCode; message: string; fields?: FieldFaults };
+  error: { code: ProblemCode; message: string; fields?: FieldFaults; limit?: ReachedLimit };
 }

@@ -51,6 +51,13 @@ export type DateField = (typeof DATE_FIELDS)[number];
 export const NIGHT_GROUPS = ['drafts', 'upcoming', 'past'] as const;
 export type NightGroup = (typeof NIGHT_GROUPS)[number];
 
+/** Why a night is hidden. It is listed again once none of them holds. */
+export const HIDING_CAUSES = ['reports', 'moderator', 'suspension'] as const;
+export type HidingCause = (typeof HIDING_CAUSES)[number];
+
+export const DECISIONS = ['hide', 'restore', 'dismiss', 'suspend', 'lift', 'merge_artist', 'remove_artist'] as const;
+export type DecisionKind = (typeof DECISIONS)[number];
+
 export const APP_NAME = 'Nightlife Guide';
 export const API_PREFIX = '/api/v1';
 export const APP_REDIRECT_URI = 'nightlife://auth';
@@ -62,6 +69,7 @@ export const LIMITS = {
   password: { min: 10, max: 200 },
   description: 500,
   reportReason: 300,
+  reportsOnCase: 200,
   lineup: 30,
   nightHours: 24,
   posterBytes: 10 * 1024 * 1024,

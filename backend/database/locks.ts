@@ -8,6 +8,11 @@ export async function lockNamed(tx: Db, name: string) {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
 }
 
+/** Holds it together with others who share it, and keeps `lockNamed` waiting. */
+export async function shareNamed(tx: Db, name: string) {
+  await tx.execute(sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`);
+}
+
 /** Makes one person's changes take turns. Take it before any lock on a night or an occurrence. */
 export async function lockUser(tx: Db, userId: string) {
   const [user] = await tx

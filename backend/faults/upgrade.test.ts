@@ -125,3 +125,14 @@ test('edited weekly nights, cancellations, drafts, stray marks and old search te
   expect(await student.list('/users?q=lukasz')).toHaveLength(1);
   expect((await student.list('/universities')).find(({ shortName }) => shortName === 'UP').aliases).toContain('FEUP');
 });
+
+test("a hidden night's poster stops answering, and its organizer still sees it", async () => {
+  let weekly;
+  const [, , organizer] = await upgraded(({ nights }) => {
+    [weekly] = nights;
+    for (const night of nights.slice(0, 2)) Object.assign(night, { status: 'hidden', hidden_at: night.updated_at });
+  });
+  const { posterUrl } = await organizer.get(`/nights/${weekly.id}`);
+  const statusAt = async (path) => (await fetch(organizer.url + path)).status;
+  expect([await statusAt(posterUrl), await statusAt(posterUrl.split('?')[0])]).toEqual([200, 404]);
+});

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Db } from '@/database/database';
 import type { EncodedJson } from '@/foundation/encoded-json';
 import type { EventBus } from '@/foundation/event-bus';
+import type { RateLimiter } from '@/foundation/rate-limits';
 import type { Settings } from '@/foundation/settings';
 
 /** What the routes of any feature may be built from. */
@@ -11,6 +12,9 @@ export interface Services {
   db: Db;
   settings: Settings;
   events: EventBus;
+  limit: RateLimiter;
+  /** A keyed hash of the network address that a request came from. */
+  addressOf: (request: FastifyRequest) => string;
 }
 
 /** The person behind a request, as they are in the database at that moment. */
@@ -19,6 +23,7 @@ export interface Viewer {
   sessionHash: string;
   onboarded: boolean;
   role: Role;
+  suspended: boolean;
   universityId: string | null;
   cityId: string | null;
 }

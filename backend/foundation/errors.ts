@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import { isBrokenReference, isDatabaseAway, rootCause } from './failures';
-import { invalid, Problem } from './problem';
+import { invalid, LimitReached, Problem } from './problem';
 
 /** Logs where and why something failed, and none of the data involved. */
 export function logFailure(log: FastifyBaseLogger, during: string, error: unknown) {
@@ -25,5 +25,6 @@ export function answerWithProblem(error: unknown, request: FastifyRequest, reply
   const problem = problemFor(error);
   // The route's pattern and not its URL, which may hold a position.
   if (problem.status >= 500) logFailure(request.log, `${request.method} ${request.routeOptions.url}`, error);
+  if (problem instanceof LimitReached) reply.header('retry-after', problem.retryAfterSeconds);
   reply.status(problem.status).type('application/json').header('cache-control', 'no-store').send(problem.body);
 }

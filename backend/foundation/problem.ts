@@ -4,6 +4,7 @@ import {
   type FieldFaults,
   type ProblemBody,
   type ProblemCode,
+  type ReachedLimit,
 } from '@nightlife/contract';
 
 /** A refusal that is sent to the client as it stands. */
@@ -25,6 +26,22 @@ export class Problem extends Error {
   }
 }
 
+/** A 429, which says when to try again. */
+export class LimitReached extends Problem {
+  constructor(
+    code: 'too_fast' | 'paused' | 'daily_limit',
+    message: string,
+    readonly retryAfterSeconds: number,
+    readonly limit?: ReachedLimit,
+  ) {
+    super(code, message);
+  }
+
+  override get body(): ProblemBody {
+    return { error: { ...super.body.error, limit: this.limit } };
+  }
+}
+
 const FAULT_TEXT: Record<FieldFault, string> = {
   required: 'is required',
   invalid: 'is not valid',
@@ -35,6 +52,9 @@ const FAULT_TEXT: Record<FieldFault, string> = {
   control_characters: 'must not hold control characters',
   unknown: 'names something that does not exist',
   read_only: 'cannot be set',
+  taken: 'is already in the catalog',
+  wrong_password: 'is wrong',
+  common_password: 'is too common',
   in_the_past: 'must be in the future',
   before_start: 'must be after the start',
   over_24_hours: 'must be at most 24 hours after the start; publish a longer festival as one night a day',
@@ -52,6 +72,8 @@ export function invalid(fields: FieldFaults, code: ProblemCode = 'invalid'): Pro
 }
 
 export const notFound = (thing: string) => new Problem('not_found', `There is no such ${thing}.`);
+export const suspended = () => new Problem('suspended', 'This account is suspended.');
+export const changedMeanwhile = () => new Problem('wrong_state', 'That changed meanwhile. Look again and retry.');
 export const noSession = () => new Problem('no_session', 'Sign in first.');
 
 export function found<Value>(value: Value | undefined, thing: string): Value {

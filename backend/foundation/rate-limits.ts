@@ -1,11 +1,11 @@
 import type { RateScope } from '@nightlife/contract';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { Problem } from './problem';
+import { LimitReached } from './problem';
 
 const MINUTE = 60;
 const HOUR = 3600;
 
-type Scope = RateScope | 'socket';
+type Scope = RateScope | 'socket' | 'passwordCheck' | 'newPassword';
 
 /** Requests in so many seconds, on each server. */
 export const RATE_LIMITS: Record<Scope, [requests: number, seconds: number]> = {
@@ -13,18 +13,13 @@ export const RATE_LIMITS: Record<Scope, [requests: number, seconds: number]> = {
   write: [240, MINUTE],
   search: [240, MINUTE],
   socket: [240, MINUTE],
-  upload: [60, HOUR],
+  upload: [120, HOUR],
   outreach: [100, HOUR],
-  // These two count by address, and a whole campus may be behind one.
+  // These count by address, and a whole campus may be behind one. The last two count only forms that cost a hash.
   anonymous: [30_000, MINUTE],
-  signIn: [900, MINUTE],
+  passwordCheck: [900, MINUTE],
+  newPassword: [900, MINUTE],
 };
-
-export class TooFast extends Problem {
-  constructor(readonly retryAfterSeconds: number) {
-    super('too_fast', `Too many requests. Try again in ${retryAfterSeconds} s.`);
-  }
-}
 
 export type RateLimiter = (scope: Scope, who: string) => Promise<void>;
 
@@ -40,7 +35,8 @@ export function createRateLimiter(scale: number): RateLimiter {
     try {
       await limiters[scope].consume(who);
     } catch (refusal) {
-      throw new TooFast(Math.ceil((refusal as { msBeforeNext: number }).msBeforeNext / 1000));
+      const seconds = Math.ceil((refusal as { msBeforeNext: number }).msBeforeNext / 1000);
+      throw new LimitReached('too_fast', `Too many requests. Try again in ${seconds} s.`, seconds);
     }
   };
 }

@@ -11,7 +11,6 @@ import { createListViewerLookup } from '@/features/today/list-viewer';
 import { BOARD_ROUTES } from '@/features/today/routes';
 import { bytesOf, type EncodedJson } from '@/foundation/encoded-json';
 import { invalid } from '@/foundation/problem';
-import type { RateLimiter } from '@/foundation/rate-limits';
 import { gateFor } from './access';
 import type { Context } from './context';
 import { allHandlers } from './route-table';
@@ -23,7 +22,7 @@ declare module 'fastify' {
 }
 
 /** Registers every endpoint of the contract, behind its gate and between its schemas. */
-export function registerApi(api: FastifyInstance, context: Context, limit: RateLimiter) {
+export function registerApi(api: FastifyInstance, context: Context) {
   const handlers = allHandlers(context);
   const lookUpViewer = createViewerLookup(context.db);
   const lookUpListViewer = createListViewerLookup(context.db, context.board);
@@ -40,7 +39,7 @@ export function registerApi(api: FastifyInstance, context: Context, limit: RateL
     const [method, url] = endpoint.route.split(' ') as [string, string];
     const handle = handlers[name] as (call: object) => unknown;
     const onBoard = BOARD_ROUTES.some((boardRoute) => boardRoute === name);
-    const admit = gateFor(endpoint, onBoard ? lookUpListViewer : lookUpViewer, limit);
+    const admit = gateFor(endpoint, onBoard ? lookUpListViewer : lookUpViewer, context.limit);
 
     // A scope for each route, so that forms and files are read only where they are expected.
     api.register(async (scope) => {

@@ -42,7 +42,10 @@ const VALUES = [
   { toString: 1 },
 ];
 
-const fieldsOf = (schema) => (schema ? Object.keys(z.toJSONSchema(schema, { io: 'input' }).properties) : []);
+const fieldsOf = (schema) => {
+  const described = schema && z.toJSONSchema(schema, { io: 'input' });
+  return Object.keys((described?.anyOf?.[0] ?? described)?.properties ?? {});
+};
 
 async function validInput() {
   const moderator = await site.moderator();
@@ -127,7 +130,8 @@ test.each(withInput.filter(([, { body }]) => body))(
     const send = (body, headers) =>
       moderator.send(method, path.replace(':id', crypto.randomUUID()).replace(':date', '2027-01-13'), body, headers);
     const before = await site.dump();
-    for (const body of ['{', '[]', 'null', '"text"', '', '{"__proto__":{"role":"moderator"}}'])
+    const empty = endpoint.body.safeParse(null).success ? [] : ['null', ''];
+    for (const body of ['{', '[]', '"text"', '{"__proto__":{"role":"moderator"}}', ...empty])
       expect((await send(body)).error.fields).toHaveProperty('body');
     expect(await send({ title: 'x'.repeat(65_536) })).toMatchObject({
       status: 413,

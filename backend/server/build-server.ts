@@ -8,12 +8,13 @@ import { startAlertDispatcher } from '@/features/alerts/dispatcher';
 import { loggingPushSender, type PushSender } from '@/features/alerts/push-sender';
 import { loadCatalogs } from '@/features/catalog/load-catalogs';
 import { startLive } from '@/features/going/live';
+import { loadAddressHasher } from '@/features/limits/address';
 import { Board } from '@/features/today/board';
 import { answerWithProblem } from '@/foundation/errors';
 import { createEventBus } from '@/foundation/event-bus';
 import { startJob } from '@/foundation/jobs';
 import { notFound } from '@/foundation/problem';
-import { createRateLimiter, TooFast } from '@/foundation/rate-limits';
+import { createRateLimiter } from '@/foundation/rate-limits';
 import type { Settings } from '@/foundation/settings';
 import { registerApi } from './api';
 import { registerApiDocs } from './api-docs';
@@ -65,7 +66,7 @@ export async function buildServer({
   events.onCountsChanged((nightIds) => board.expireCounts(nightIds));
   const live = startLive({ io, db, events, limit, log });
   const alerts = startAlertDispatcher(db, pushSender, log);
-  const context: Context = { db, settings, events, board, alerts };
+  const context: Context = { db, settings, events, limit, addressOf: await loadAddressHasher(db), board, alerts };
 
   // Dropping the transport, unlike a disconnect, makes the apps reconnect by themselves.
   app.addHook('preClose', async () => void io.engine.close());
@@ -73,10 +74,7 @@ export async function buildServer({
     await Promise.all([upkeep.stop(), live.stop(), alerts.stop()]);
     await io.of('/').adapter.close();
   });
-  app.setErrorHandler((error, request, reply) => {
-    if (error instanceof TooFast) reply.header('retry-after', error.retryAfterSeconds);
-    answerWithProblem(error, request, reply);
-  });
+  app.setErrorHandler(answerWithProblem);
   app.setNotFoundHandler((request, reply) => answerWithProblem(notFound('route'), request, reply));
 
   if (settings.devAppUrls.length > 0) {
@@ -91,7 +89,7 @@ export async function buildServer({
     zlibOptions: { level: 1 },
   });
   await registerApiDocs(app);
-  await app.register(async (api) => registerApi(api, context, limit), { prefix: API_PREFIX });
+  await app.register(async (api) => registerApi(api, context), { prefix: API_PREFIX });
   await app.register((scope) => registerWebApp(scope, settings));
   return { app, context };
 }

@@ -6,6 +6,7 @@ import { lockNamed } from '@/database/locks';
 import { artists, cities, nights, siteState, universities, users } from '@/database/schema';
 import { mergeArtist } from '@/features/artists/merge';
 import { loadUniversityAliases } from '@/features/catalog/load-catalogs';
+import { reassignCities } from '@/features/catalog/reassign-cities';
 import { artistRow } from '@/features/catalog/rows';
 import { cancelOutsiders } from '@/features/going/attendees';
 import { lockNights } from '@/features/nights/find-night';
@@ -63,7 +64,14 @@ async function refoldPlaces(tx: Db) {
 }
 
 /** Changes to stored data that need this program's rules, and so cannot be written in a migration. Only add to it. */
-const CONVERSIONS = [cancelOutsidersEverywhere, refoldPeople, refoldArtists, refoldPlaces, loadUniversityAliases];
+const CONVERSIONS = [
+  cancelOutsidersEverywhere,
+  refoldPeople,
+  refoldArtists,
+  refoldPlaces,
+  loadUniversityAliases,
+  reassignCities,
+];
 
 /** Runs the conversions that the data has not been through, in one transaction. */
 export function convertData(db: Db): Promise<void> {

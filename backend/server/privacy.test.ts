@@ -15,12 +15,14 @@ const FRIENDS_ONLY = `${QUERY}&friendsGoing=true`;
 const BODY = { reason: 'Test', acceptTerms: true, title: 'Test night', name: 'Test name' };
 // These list people by name and say nothing of nights. The others would end the walk.
 const ABOUT_PEOPLE = ['searchPeople', 'readFriends'];
+// A moderator may hide any published night, whoever it is for.
+const ON_ANY_NIGHT = ['readCase', 'hideNight'];
 const FINAL = ['closeSession', 'deleteMe', 'deleteNight', 'cancelDate'];
 
 /** Calls every route of the contract with each of the ids, reads first. */
-async function walk(viewer, ids) {
+async function walk(viewer, ids, skipped = []) {
   const routes = table
-    .filter(({ name }) => !FINAL.includes(name))
+    .filter(({ name }) => ![...FINAL, ...skipped].includes(name))
     .sort((a, b) => (b.method === 'GET') - (a.method === 'GET'));
   const answers = [];
   for (const { name, method, path, body } of routes) {
@@ -59,6 +61,26 @@ const RELATIONS = {
     await attendee.delete(`/friends/${viewer.id}`);
     return viewer;
   },
+  'a friend who was blocked': async ({ attendee, night }) => {
+    const viewer = await site.member();
+    await viewer.befriend(attendee);
+    await attendee.go(night, '2027-01-20');
+    await attendee.post(`/blocks/${viewer.id}`);
+    return viewer;
+  },
+  'a suspended stranger': async () => {
+    const viewer = await site.member();
+    await (await site.moderator()).post('/moderation/suspensions', { userId: viewer.id });
+    return viewer;
+  },
+  'a moderator who suspended them through a report': async ({ attendee, organizer }) => {
+    const viewer = await site.moderator();
+    await attendee.report(await organizer.publish());
+    const reportId = (await viewer.list('/moderation/reports'))[0].id;
+    const { id } = await viewer.post('/moderation/suspensions', { reportId });
+    await viewer.delete(`/moderation/suspensions/${id}`);
+    return Object.assign(viewer, { lastly: () => viewer.post('/moderation/suspensions', { reportId }) });
+  },
   'the organizer': async ({ organizer }) => organizer,
   'a moderator': async () => site.moderator(),
 };
@@ -86,6 +108,7 @@ test.each(Object.keys(RELATIONS))(
       ]),
     );
 
+    await viewer.lastly?.();
     const answers = await walk(viewer, [night.id, night.lineup[0].id]);
     expect(answers.filter(({ text }) => text.includes('"goingCount":1')).length).toBeGreaterThanOrEqual(4);
     for (const { name, text } of answers) {
@@ -122,10 +145,10 @@ test.each([
   await insider.go(limited);
   await insider.go(open);
   await eventually(() => expect(socket.lastUpdate()?.nightId).toBe(open.id));
-  await site.context.alerts.drain();
+  await site.drainAlerts();
 
   const missing = crypto.randomUUID();
-  const answers = await walk(outsider, [limited.id, missing, artistId]);
+  const answers = await walk(outsider, [limited.id, missing, artistId], ON_ANY_NIGHT);
   expect(
     JSON.stringify([answers.map(({ text }) => text), socket.heard, site.pushes, await socket.watch(limited)]),
   ).not.toMatch(new RegExp(`${limited.id}|Limited night`));

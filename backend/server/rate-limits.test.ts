@@ -31,3 +31,14 @@ test('200 students behind one address sign up at once and get in, and none of it
   for (const secret of [PASSWORD, students[0].token, students[0].username])
     expect(site.logs.join()).not.toContain(secret);
 }, 120_000);
+
+test('forms that cost no hash, and sign-ups past their own limit, keep nobody from signing in', async () => {
+  const { username } = await site.account();
+  await times(RATE_LIMITS.passwordCheck[0], () => site.submit('sign-in', { username: '', password: '' }));
+  const address = site.context.addressOf({ ip: '127.0.0.1' });
+  await times(RATE_LIMITS.newPassword[0], () => site.context.limit('newPassword', address).catch(() => {}));
+
+  const refused = await site.submit('sign-up', { username: 'one-too-many' });
+  expect([refused.status, refused.text]).toEqual([429, expect.stringContaining('value="one-too-many"')]);
+  expect((await site.submit('sign-in', { username })).status).toBe(303);
+});

@@ -2,11 +2,13 @@ import { sql } from 'drizzle-orm';
 import { alertRoutes } from '@/features/alerts/routes';
 import { artistRoutes } from '@/features/artists/routes';
 import { authRoutes } from '@/features/auth/routes';
+import { securityRoutes } from '@/features/auth/security-routes';
 import { catalogRoutes } from '@/features/catalog/routes';
 import { detailRoutes } from '@/features/detail/routes';
 import { friendRoutes } from '@/features/friends/routes';
 import { geoRoutes } from '@/features/geo/routes';
 import { goingRoutes } from '@/features/going/routes';
+import { catalogEditingRoutes } from '@/features/moderation/catalog-routes';
 import { moderationRoutes } from '@/features/moderation/routes';
 import { organizingRoutes } from '@/features/organizing/routes';
 import { posterRoutes } from '@/features/posters/routes';
@@ -26,7 +28,9 @@ export function allHandlers(context: Context): Omit<Handlers, keyof BoardHandler
     ...alertRoutes(context),
     ...artistRoutes(context),
     ...authRoutes(context),
+    ...securityRoutes(context),
     ...catalogRoutes(context),
+    ...catalogEditingRoutes(context),
     ...friendRoutes(context),
     ...geoRoutes(context),
     ...goingRoutes(context),

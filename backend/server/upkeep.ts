@@ -2,6 +2,7 @@ import type { Database } from '@/database/database';
 import { removeUnusedArtists } from '@/features/artists/lineup';
 import { forgetExpiredSignIns } from '@/features/auth/sessions';
 import { archiveMarks } from '@/features/going/archive';
+import { forgetOldUsage } from '@/features/limits/daily-limits';
 import { removeUnusedPosters } from '@/features/posters/store';
 import { purgeDeletedAccounts } from '@/features/users/deletion';
 
@@ -13,5 +14,6 @@ export async function runUpkeep({ db, maintain }: Database) {
   await removeUnusedArtists(db);
   await archiveMarks(db);
   await forgetExpiredSignIns(db);
+  await forgetOldUsage(db);
   await maintain?.();
 }

@@ -80,6 +80,8 @@ export class Caller {
     return this.post('/nights', await this.nightBody(fields));
   }
 
+  report = (night, reason = 'Not real') => this.post(`/nights/${night.id}/report`, { reason });
+
   async befriend(other) {
     const { requestId } = await this.post('/friends/requests', { userId: other.id });
     await other.patch(`/friends/requests/${requestId}`, { status: 'accepted' });

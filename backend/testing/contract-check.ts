@@ -7,6 +7,7 @@ const problem = z.object({
     code: z.enum(Object.keys(PROBLEM_STATUS)),
     message: z.string(),
     fields: z.record(z.string(), z.enum(FIELD_FAULTS)).optional(),
+    limit: z.object({ name: z.string(), allowed: z.number(), liftsAt: z.iso.datetime() }).optional(),
   }),
 });
 

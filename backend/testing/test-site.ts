@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { openDatabase } from '@/database/open';
@@ -12,39 +14,67 @@ export const setClock = (time) => vi.setSystemTime(new Date(time.endsWith('Z') ?
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 10_000, interval: 25 });
 
-/** A real server on a real database for this file's tests. Each starts empty, on Wednesday 13 January 2027 at 17:00. */
-export function useSite(environment = {}) {
+/** Hands requests to each server in turn, and sockets to the first. */
+async function balance(apps) {
+  let turn = 0;
+  const balancer = createServer((request, response) => apps[turn++ % apps.length].routing(request, response));
+  balancer.on('upgrade', (...upgrade) => apps[0].server.emit('upgrade', ...upgrade));
+  await once(balancer.listen(0, '127.0.0.1'), 'listening');
+  return balancer;
+}
+
+/**
+ * A real server on a real database for this file's tests. Each starts empty, on Wednesday 13 January 2027 at 17:00.
+ * With `twoServers`, and on PostgreSQL, every other request goes to a second server.
+ */
+export function useSite(environment = {}, { twoServers = false } = {}) {
   const site = new Site();
-  let scratch;
+  const servers = [];
+  let scratch, balancer;
+
+  async function addServer() {
+    const database = await openDatabase({ databaseUrl: scratch?.url });
+    const server = await buildServer({
+      settings: readSettings(environment),
+      database,
+      pushSender: { send: (token, payload) => site.sendPush({ token, ...payload }) },
+      logger: { level: 'trace', stream: { write: (line) => site.logs.push(line) } },
+    });
+    servers.push({ ...server, database, url: await server.app.listen({ port: 0, host: '127.0.0.1' }) });
+  }
 
   beforeAll(async () => {
     vi.useFakeTimers({ toFake: ['Date'], now: new Date('2027-01-13T17:00Z') });
     scratch = POSTGRES_URL ? await scratchDatabase() : undefined;
-    site.database = await openDatabase({ databaseUrl: scratch?.url });
-    site.db = site.database.db;
     site.logs = [];
-    const { app, context } = await buildServer({
-      settings: readSettings(environment),
-      database: site.database,
-      pushSender: { send: (token, payload) => site.sendPush({ token, ...payload }) },
-      logger: { level: 'trace', stream: { write: (line) => site.logs.push(line) } },
-    });
-    const { url, cities, universities } = await Site.at(await app.listen({ port: 0, host: '127.0.0.1' }));
-    Object.assign(site, { app, context, url, cities, universities });
+    await addServer();
+    if (twoServers && scratch) {
+      await addServer();
+      balancer = await balance(servers.map(({ app }) => app));
+    }
+    const { url, cities, universities } = await Site.at(
+      balancer ? `http://127.0.0.1:${balancer.address().port}` : servers[0].url,
+    );
+    Object.assign(site, servers[0], { db: servers[0].database.db, url, cities, universities });
   });
+
+  site.drainAlerts = () => Promise.all(servers.map(({ context }) => context.alerts.drain()));
 
   beforeEach(async () => {
     setClock('2027-01-13T17:00');
-    await site.context.alerts.drain();
-    for (const table of ['occurrences', 'nights', 'users', 'artists', 'sign_in_attempts'])
+    await site.drainAlerts();
+    for (const table of ['occurrences', 'nights', 'users', 'artists', 'sign_in_attempts', 'usage', 'decisions'])
       await site.db.execute(sql.raw(`delete from ${table}`));
     site.pushes = [];
     site.sendPush = async (push) => void site.pushes.push(push);
   });
 
   afterAll(async () => {
-    await site.app.close();
-    await site.database.close();
+    balancer?.close().closeAllConnections();
+    for (const { app, database } of servers) {
+      await app.close();
+      await database.close();
+    }
     await scratch?.drop();
     expect(site.logs.filter((line) => JSON.parse(line).level >= 50)).toEqual([]);
   });
@@ -53,6 +83,12 @@ export function useSite(environment = {}) {
     const person = await site.member(profile);
     await appointModerator(site.db, person.username);
     return person;
+  };
+  /** People whose accounts are no longer new. */
+  site.regulars = async (count) => {
+    const people = await site.members(count);
+    for (const { id } of people) await site.rows(`update users set created_at = '2027-01-01' where id = '${id}'`);
+    return people;
   };
   site.rows = async (query) => (await site.db.execute(sql.raw(query))).rows;
   /** Every row of every table, as text. */

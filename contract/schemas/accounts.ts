@@ -38,6 +38,10 @@ export const signInForm = signInRequest.extend({
 
 export const sessionRequest = z.object({ code: z.string().min(1).max(200), codeVerifier: z.string().min(1).max(200) });
 
+// Any text may be tried as the present password, so that a short one is told to be wrong.
+export const passwordProof = z.object({ password: z.string().normalize().min(1).max(LIMITS.password.max) });
+export const passwordChange = passwordProof.extend({ newPassword: password });
+
 export const me = z.object({
   id: z.string(),
   onboarded: z.boolean(),
@@ -48,6 +52,7 @@ export const me = z.object({
   cityId: z.string().nullable(),
   locationEnabled: z.boolean(),
   role: z.enum(ROLES),
+  suspended: z.boolean(),
   goingCount: z.number(),
   level: z.number(),
   nextLevelAt: z.number(),

@@ -44,3 +44,7 @@ export type UniversityInput = z.infer<typeof universityInput>;
 
 export const artistInput = z.object({ name: line({ min: 1, max: 80 }) });
 export type ArtistInput = z.infer<typeof artistInput>;
+
+/** An edit of a catalog row. `was` is the row as its editor showed it: if that has changed since, nothing is saved. */
+export const editOf = <Shape extends z.ZodRawShape>(input: z.ZodObject<Shape>) =>
+  input.partial().extend({ was: z.record(z.string(), z.unknown()).optional() });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { FieldFaults } from '../problems';
-import { LIMITS, NIGHT_STATUSES, NIGHT_TYPES } from '../vocabulary';
+import { LIMITS, NIGHT_TYPES } from '../vocabulary';
 import { artistInput } from './catalog';
 import { bothCoordinates, calendarDate, id, latitude, line, longitude, paragraph, queryList } from './common';
 
@@ -65,15 +65,3 @@ export function missingToPublish(night: Partial<Record<(typeof NEEDED_TO_PUBLISH
   const missing = NEEDED_TO_PUBLISH.filter((field) => night[field] === undefined || night[field] === null);
   return Object.fromEntries(missing.map((field) => [field, 'required']));
 }
-
-export const reportInput = z.object({ reason: paragraph({ min: 1, max: LIMITS.reportReason }) });
-
-export const report = z.object({
-  id: z.string(),
-  nightId: z.string(),
-  nightTitle: z.string(),
-  nightStatus: z.enum(NIGHT_STATUSES),
-  reason: z.string(),
-  status: z.enum(['open', 'resolved']),
-});
-export type Report = z.infer<typeof report>;

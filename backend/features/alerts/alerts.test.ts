@@ -3,7 +3,7 @@ import { inHours, LISBOA, PONTA_DELGADA, PORTO } from '@/testing/client';
 import { setClock, useSite } from '@/testing/test-site';
 
 const site = useSite();
-const drain = () => site.context.alerts.drain();
+const drain = () => site.drainAlerts();
 
 describe('artist alerts', () => {
   async function stage() {

@@ -63,12 +63,15 @@ export function announceBatch(db: Db): Promise<number | undefined> {
     const { nightId, artistId, reached } = announcement;
     const [night] = await findNights(tx, eq(nights.id, nightId));
     const near = night && reachOf(night, await tx.select().from(cities)).get(artistId);
-    const followers = near ? await nextFollowers(tx, announcement) : [];
+    const followers = near ? await nextFollowers(tx, announcement, night!.organizerId) : [];
     const alerts = followers.flatMap((follower) => {
       const sequence = near!.get(follower.cityId!);
       const hadTurn = reached?.cityIds.includes(follower.cityId!) && admits(follower, { ...night!, ...reached });
       const wanted =
-        follower.alertsToday < ALERTS_A_DAY && follower.id !== night!.organizerId && admits(follower, night!);
+        follower.alertsToday < ALERTS_A_DAY &&
+        follower.id !== night!.organizerId &&
+        !follower.blocked &&
+        admits(follower, night!);
       return sequence !== undefined && wanted && !hadTurn ? [{ userId: follower.id, nightId, sequence, artistId }] : [];
     });
     await storeAlerts(tx, 'artist_nearby', alerts);
@@ -84,11 +87,16 @@ export function announceBatch(db: Db): Promise<number | undefined> {
   });
 }
 
-function nextFollowers(tx: Db, { artistId, afterUserId }: typeof artistAnnouncements.$inferSelect) {
+function nextFollowers(
+  tx: Db,
+  { artistId, afterUserId }: typeof artistAnnouncements.$inferSelect,
+  organizerId: string,
+) {
   const dayStart = lisbonDate(Date.now()).toZonedDateTime('Europe/Lisbon').toInstant().toString();
   const alertsToday = sql<number>`(
     select count(*)::int from notifications sent
     where sent.user_id = users.id and sent.kind = 'artist_nearby' and sent.sent_at >= ${dayStart})`;
+  const blocked = sql<boolean>`exists (select from blocks where blocker_id = users.id and blocked_id = ${organizerId})`;
   const batch = tx
     .select({ userId: artistFollows.userId })
     .from(artistFollows)
@@ -96,7 +104,7 @@ function nextFollowers(tx: Db, { artistId, afterUserId }: typeof artistAnnouncem
     .orderBy(artistFollows.userId)
     .limit(FOLLOWERS_A_BATCH);
   return tx
-    .select({ id: users.id, cityId: users.cityId, universityId: users.universityId, alertsToday })
+    .select({ id: users.id, cityId: users.cityId, universityId: users.universityId, alertsToday, blocked })
     .from(users)
     .where(sql`${users.id} = any(array${batch})`)
     .orderBy(users.id);

@@ -17,7 +17,7 @@ const actor = alias(users, 'actor');
 const { kind, userId, actorId } = notifications;
 
 const actorStillDoes = sql<boolean>`case ${kind}
-  when 'friend_request' then exists (
+  when 'friend_request' then not ${actor.suspended} and exists (
     select from friendships where requester_id = ${actorId} and addressee_id = ${userId} and not withdrawn)
   when 'friend_going' then ${actorId} in ${friendIdsOf(userId)} and exists (
     select from occurrences join attendances mark on mark.occurrence_id = occurrences.id

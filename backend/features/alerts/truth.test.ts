@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { setClock, useSite } from '@/testing/test-site';
 
 const site = useSite({ RATE_LIMIT_SCALE: '10' });
-const drain = () => site.context.alerts.drain();
+const drain = () => site.drainAlerts();
 
 async function friendsAndNight(fields) {
   const [organizer, goer, friend] = [

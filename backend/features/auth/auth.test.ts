@@ -59,7 +59,10 @@ describe('accounts', () => {
     [200, 200],
     [201, 400],
   ])('a password of %i characters gives %i', async (length, status) => {
-    expect((await site.submit('sign-up', { username: 'someone', password: 'x'.repeat(length) })).status).toBe(status);
+    expect(
+      (await site.submit('sign-up', { username: 'someone', password: 'some words '.repeat(20).slice(0, length) }))
+        .status,
+    ).toBe(status);
   });
 
   test('a code works once, with its verifier, for a short while', async () => {
@@ -130,7 +133,7 @@ describe('sessions', () => {
     await eventually(() => expect(socket.connected).toBe(false));
 
     await (await site.member()).post('/friends/requests', { userId: person.id });
-    await site.context.alerts.drain();
+    await site.drainAlerts();
     expect(await elsewhere.alertKinds()).toEqual(['friend_request']);
     expect(site.pushes).toEqual([]);
   });

@@ -15,6 +15,8 @@ const english = {
   continue: 'Continue',
   badUsername: 'The username needs 3 to 32 letters without accents, digits, dots, dashes or underscores.',
   badPassword: 'The password needs 10 to 200 characters.',
+  commonPassword: 'That password is too common, so it is easy to guess. Try a few unrelated words.',
+  busy: 'Many people on this network are trying at once. Try again in a minute.',
   wrong: 'The username or password is wrong.',
   wrongCode: 'The username or recovery code is wrong.',
   taken: 'That username is taken.',
@@ -39,6 +41,8 @@ const portuguese: typeof english = {
   badUsername:
     'O nome de utilizador precisa de 3 a 32 letras sem acentos, algarismos, pontos, hífenes ou traços baixos.',
   badPassword: 'A palavra-passe precisa de 10 a 200 caracteres.',
+  commonPassword: 'Essa palavra-passe é demasiado comum e fácil de adivinhar. Experimenta juntar várias palavras.',
+  busy: 'Há muita gente nesta rede a tentar ao mesmo tempo. Tenta de novo daqui a um minuto.',
   wrong: 'O nome de utilizador ou a palavra-passe estão errados.',
   wrongCode: 'O nome de utilizador ou o código de recuperação estão errados.',
   taken: 'Esse nome de utilizador já existe.',

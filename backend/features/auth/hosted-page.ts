@@ -7,7 +7,7 @@ import { siteOf } from './redirects';
 // An `html` template escapes every value that is not itself a template.
 type Markup = ReturnType<typeof html>;
 
-export type FormMistake = 'badUsername' | 'badPassword' | 'wrong' | 'taken' | 'paused';
+export type FormMistake = 'badUsername' | 'badPassword' | 'commonPassword' | 'wrong' | 'taken' | 'paused' | 'busy';
 
 interface FailedForm {
   mistake: FormMistake;

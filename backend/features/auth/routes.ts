@@ -9,11 +9,13 @@ import { eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { sessions } from '@/database/schema';
 import type { Call, Services, SomeHandlers } from '@/features/routing';
-import { invalid, Problem } from '@/foundation/problem';
+import { invalid, LimitReached, Problem } from '@/foundation/problem';
+import { isCommonPassword } from './common-passwords';
 import { checkPassword, createAccount, recoverAccount, type Admission } from './credentials';
 import { formPage, pageHeaders, recoveryCodePage, type FormMistake } from './hosted-page';
 import { withLockout } from './lockout';
 import { allowedRedirect } from './redirects';
+import { hashRecoveryCode } from './secrets';
 import { issueSignInCode, redeemSignInCode } from './sessions';
 
 type FormCall = Call<'signIn' | 'signUp' | 'recover'>;
@@ -21,12 +23,14 @@ type FormCall = Call<'signIn' | 'signUp' | 'recover'>;
 const MISTAKE_STATUS: Record<FormMistake, number> = {
   badUsername: 400,
   badPassword: 400,
+  commonPassword: 400,
   wrong: 401,
   taken: 409,
   paused: 429,
+  busy: 429,
 };
 
-export function authRoutes({ db, settings, events }: Services) {
+export function authRoutes({ db, settings, events, limit, addressOf }: Services) {
   function beginPage(flow: SignInRequest, reply: FastifyReply): URL {
     const target = allowedRedirect(flow.redirect_uri, settings);
     if (!target) {
@@ -42,25 +46,30 @@ export function authRoutes({ db, settings, events }: Services) {
     const username = usernameRule.safeParse(body.username).data;
     const password = passwordRule.safeParse(body.password).data;
     if (!username) return mode === 'sign-up' ? 'badUsername' : 'wrong';
-    if (mode === 'sign-in')
-      return withLockout(db, username, request.ip, async () =>
-        password ? checkPassword(db, username, password) : undefined,
-      );
-    if (!password) return 'badPassword';
-    if (mode === 'sign-up') return createAccount(db, username, password);
+    const address = addressOf(request);
+    const form = JSON.stringify([mode, body.state, body.code_challenge, hashRecoveryCode(body.recoveryCode)]);
+    const charge = () => limit(mode === 'sign-in' ? 'passwordCheck' : 'newPassword', address);
+    const attempt = password ? { username, password, form, charge } : undefined;
 
-    const recovered = await withLockout(db, username, request.ip, () =>
-      recoverAccount(db, username, body.recoveryCode, password),
+    if (mode === 'sign-in')
+      return withLockout(db, ['password', username, address], async () => attempt && checkPassword(db, attempt));
+    if (!attempt) return 'badPassword';
+    if (isCommonPassword(attempt.password, username)) return 'commonPassword';
+    if (mode === 'sign-up') return createAccount(db, attempt);
+    return withLockout(db, ['recovery code', username, address], () =>
+      recoverAccount(db, attempt, body.recoveryCode, events.disconnectUser),
     );
-    if (typeof recovered !== 'string') events.disconnectUser(recovered.userId);
-    return recovered;
   }
 
   const submit = (mode: SignInMode) => async (call: FormCall) => {
     const { body, reply } = call;
     const flow = signInRequest.parse(body);
     const target = beginPage(flow, reply);
-    const admission = await admit(mode, call);
+    const admission = await admit(mode, call).catch((error: unknown) => {
+      if (!(error instanceof LimitReached)) throw error;
+      reply.header('retry-after', error.retryAfterSeconds);
+      return 'busy' as const;
+    });
     if (typeof admission === 'string') {
       reply.status(MISTAKE_STATUS[admission]);
       return formPage(mode, flow, { mistake: admission, username: body.username, recoveryCode: body.recoveryCode });

@@ -1,6 +1,6 @@
 import { eq, lte } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
-import { sessions, signInAttempts, signInCodes } from '@/database/schema';
+import { accounts, sessions, signInAttempts, signInCodes } from '@/database/schema';
 import { LOCKOUT_MS } from './lockout';
 import { hashSecret, newSecret } from './secrets';
 
@@ -43,5 +43,6 @@ export async function endAllSessions(tx: Db, userId: string) {
 export async function forgetExpiredSignIns(db: Db) {
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, new Date()));
   await db.delete(signInAttempts).where(lte(signInAttempts.createdAt, new Date(Date.now() - LOCKOUT_MS)));
+  await db.update(accounts).set({ repeatSeed: null, repeatUntil: null }).where(lte(accounts.repeatUntil, new Date()));
   await db.delete(sessions).where(lte(sessions.lastUsedAt, new Date(Date.now() - SESSION_MS)));
 }

@@ -18,6 +18,7 @@ const viewerFields = {
   sessionHash: sessions.tokenHash,
   onboarded: isOnboarded,
   role: users.role,
+  suspended: users.suspended,
   universityId: users.universityId,
   cityId: users.cityId,
 };

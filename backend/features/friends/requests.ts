@@ -1,16 +1,16 @@
 import type { FriendCircle } from '@nightlife/contract';
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
 import { lockNamed } from '@/database/locks';
-import { friendships, isOnboarded, users } from '@/database/schema';
+import { friendships, users } from '@/database/schema';
 import { alertOfRequest } from '@/features/alerts/store';
-import { byName, friendsOf, personFields } from '@/features/people/circle';
-import { found, invalid, noSession, Problem } from '@/foundation/problem';
+import { byName, friendsOf, holdPerson, isReachableBy, personFields } from '@/features/people/circle';
+import { found, invalid, notFound, Problem } from '@/foundation/problem';
 
 const { requesterId, addresseeId, status, withdrawn } = friendships;
 
 /** Finds what stands between two people, and keeps anyone else from changing it until the transaction ends. */
-async function lockPair(tx: Db, one: string, other: string) {
+export async function lockPair(tx: Db, one: string, other: string) {
   await lockNamed(tx, [one, other].sort().join());
   const [friendship] = await tx
     .select()
@@ -27,20 +27,11 @@ const change = (tx: Db, id: string, values: Partial<typeof friendships.$inferIns
 export async function requestFriendship(db: Db, senderId: string, targetId: string) {
   if (senderId === targetId) throw invalid({ userId: 'invalid' });
   return transact(db, async (tx) => {
-    // The share lock keeps either account from being deleted meanwhile.
-    const pair = await tx
-      .select()
-      .from(users)
-      .where(and(or(eq(users.id, senderId), eq(users.id, targetId)), isOnboarded, isNull(users.deletionRequestedAt)))
-      .orderBy(users.id)
-      .for('share');
-    if (!pair.some(({ id }) => id === senderId)) throw noSession();
-    found(
-      pair.find(({ id }) => id === targetId),
-      'person',
-    );
-
+    await holdPerson(tx, senderId);
+    await holdPerson(tx, targetId);
     const existing = await lockPair(tx, senderId, targetId);
+    // Someone who blocked the sender gets the same answer as someone who left.
+    if ((await tx.$count(users, and(eq(users.id, targetId), isReachableBy(senderId)))) === 0) throw notFound('person');
     if (existing?.status === 'accepted') return { requestId: existing.id, status: 'accepted' } as const;
     if (existing?.requesterId === senderId) {
       await change(tx, existing.id, { withdrawn: false });
@@ -102,7 +93,7 @@ export async function readCircle(db: Db, viewerId: string): Promise<FriendCircle
       .orderBy(friendships.createdAt);
   const [friends, incoming, outgoing] = await Promise.all([
     friendsOf(db, viewerId),
-    requestsFrom(requesterId).where(and(eq(addresseeId, viewerId), eq(status, 'pending'))),
+    requestsFrom(requesterId).where(and(eq(addresseeId, viewerId), eq(status, 'pending'), eq(users.suspended, false))),
     // A declined request still looks pending to its sender.
     requestsFrom(addresseeId).where(and(eq(requesterId, viewerId), ne(status, 'accepted'), eq(withdrawn, false))),
   ]);

@@ -4,6 +4,8 @@ import { findPerson } from '@/features/people/circle';
 import { searchPeople } from '@/features/people/people-search';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { whole } from '@/foundation/paging';
+import { suspended } from '@/foundation/problem';
+import { block, listBlocked, unblock } from './blocks';
 import { answerRequest, endFriendship, readCircle, requestFriendship } from './requests';
 
 export function friendRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
@@ -26,6 +28,7 @@ export function friendRoutes({ db, events, alerts }: Services & { alerts: AlertD
     },
 
     async answerFriend({ viewer, params, body: { status } }) {
+      if (viewer.suspended && status === 'accepted') throw suspended();
       const requesterId = await answerRequest(db, viewer.id, params.id, status);
       if (status === 'accepted') events.tell([viewer.id, requesterId], 'friend:change');
       return { requestId: params.id, status };
@@ -34,5 +37,11 @@ export function friendRoutes({ db, events, alerts }: Services & { alerts: AlertD
     async removeFriend({ viewer, params }) {
       if (await endFriendship(db, viewer.id, params.userId)) events.tell([viewer.id, params.userId], 'friend:change');
     },
+
+    listBlocks: async ({ viewer }) => whole(await listBlocked(db, viewer.id)),
+    async block({ viewer, params }) {
+      if (await block(db, viewer.id, params.userId)) events.tell([viewer.id, params.userId], 'friend:change');
+    },
+    unblock: ({ viewer, params }) => unblock(db, viewer.id, params.userId),
   } satisfies SomeHandlers;
 }

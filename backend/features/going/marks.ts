@@ -46,11 +46,12 @@ export function setMark(db: Db, { userId, nightId, occurrenceDate, going }: Mark
     if (going) {
       await tx.insert(attendances).values({ occurrenceId, userId, endAt });
       const alert = { nightId, sequence: occurrence.sequence, actorId: userId };
-      await storeAlerts(
-        tx,
-        'friend_going',
-        friends.map(({ id }) => ({ userId: id, ...alert })),
-      );
+      if (!user.suspended)
+        await storeAlerts(
+          tx,
+          'friend_going',
+          friends.map(({ id }) => ({ userId: id, ...alert })),
+        );
     } else {
       await tx.delete(attendances).where(ownMark);
     }

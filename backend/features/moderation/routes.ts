@@ -1,88 +1,38 @@
-import { id } from '@nightlife/contract';
-import { and, desc, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
-import { z } from 'zod';
-import { isAnyOf, transact } from '@/database/database';
-import { lockUser } from '@/database/locks';
-import { nights, reports } from '@/database/schema';
-import { findNights, lockNight } from '@/features/nights/find-night';
-import { defaultOccurrence } from '@/features/nights/series';
-import { canSee } from '@/features/nights/visibility';
+import type { AlertDispatcher } from '@/features/alerts/dispatcher';
+import { spenderFor } from '@/features/limits/daily-limits';
 import type { Call, Services, SomeHandlers } from '@/features/routing';
-import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
-import { notFound, Problem } from '@/foundation/problem';
-import { setStatus } from './hiding';
+import { dismissPersonReports, hideNight, listDecisions, restoreNight } from './decisions';
+import { listHidden, listQueue, listReports, readCase } from './queue';
+import { reportNight, reportPerson } from './reports';
+import { lift, listSuspensions, suspend } from './suspensions';
 
-const REPORTS_THAT_HIDE = 3;
-const queueCursor = z.tuple([z.boolean(), cursorInstant, id]);
-const isOpen = eq(reports.status, 'open');
-
-export function moderationRoutes({ db }: Services) {
-  const decide =
-    (status: 'published' | 'hidden') =>
-    ({ viewer, params }: Call<'hideNight' | 'restoreNight'>) =>
-      transact(db, async (tx) => {
-        const night = await lockNight(tx, viewer, params.id);
-        if (night.status === 'draft') throw new Problem('wrong_state', 'A draft is not published.');
-        await tx.update(reports).set({ status: 'resolved' }).where(eq(reports.nightId, night.id));
-        await setStatus(tx, night, status);
-      });
+export function moderationRoutes(services: Services & { alerts: AlertDispatcher }) {
+  const { db, alerts, settings } = services;
+  const reportIn = (call: Call<'reportNight' | 'reportPerson'>) => ({
+    viewer: call.viewer,
+    ...call.params,
+    ...call.body,
+    spend: spenderFor(services, call),
+  });
+  const pushing = <Result>(change: Promise<Result>) => change.finally(alerts.deliverSoon);
+  const deciding =
+    (decide: typeof hideNight) =>
+    ({ viewer, params, body }: Call<'hideNight' | 'restoreNight' | 'dismissPersonReports'>) =>
+      pushing(decide(db, viewer, params.id, body?.reportIds));
 
   return {
-    hideNight: decide('hidden'),
-    restoreNight: decide('published'),
-
-    reportNight: ({ viewer, params, body }) =>
-      transact(db, async (tx) => {
-        await lockUser(tx, viewer.id);
-        const night = await lockNight(tx, viewer, params.id);
-        if (!canSee(viewer, night)) throw notFound('night');
-        await tx
-          .insert(reports)
-          .values({ nightId: night.id, reporterId: viewer.id, ...body })
-          .onConflictDoNothing();
-        const open = await tx.$count(
-          reports,
-          and(eq(reports.nightId, night.id), isOpen, isNotNull(reports.reporterId)),
-        );
-        if (open >= REPORTS_THAT_HIDE) await setStatus(tx, night, 'hidden');
-      }),
-
-    async listReports({ query: { cursor, limit } }) {
-      const after = decodeCursor(cursor, queueCursor);
-      const rows = await db
-        .select({ report: reports, nightStatus: nights.status })
-        .from(reports)
-        .innerJoin(nights, eq(nights.id, reports.nightId))
-        .where(
-          and(
-            ne(nights.status, 'deleted'),
-            or(isOpen, eq(nights.status, 'hidden')),
-            after && sql`(${isOpen}, ${reports.createdAt}, ${reports.id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
-          ),
-        )
-        .orderBy(desc(isOpen), desc(reports.createdAt), desc(reports.id))
-        .limit(limit + 1);
-      const { items, nextCursor } = pageOf(rows, limit, ({ report }) => [
-        report.status === 'open',
-        report.createdAt,
-        report.id,
-      ]);
-      const reported = await findNights(
-        db,
-        isAnyOf(
-          nights.id,
-          items.map(({ report }) => report.nightId),
-        ),
-      );
-      const titles = new Map(reported.map(({ id, series }) => [id, defaultOccurrence(series, Date.now()).facts.title]));
-      return {
-        items: items.map(({ report, nightStatus }) => ({
-          ...report,
-          nightStatus,
-          nightTitle: titles.get(report.nightId) ?? '',
-        })),
-        nextCursor,
-      };
-    },
+    reportNight: (call) => pushing(reportNight(db, reportIn(call), settings.rateLimitScale)),
+    reportPerson: (call) => reportPerson(db, reportIn(call)),
+    listReports: ({ query }) => listReports(db, query),
+    listQueue: ({ query }) => listQueue(db, query),
+    listHidden: ({ query }) => listHidden(db, query),
+    readCase: ({ params }) => readCase(db, params.id),
+    hideNight: deciding(hideNight),
+    restoreNight: deciding(restoreNight),
+    dismissPersonReports: deciding(dismissPersonReports),
+    listSuspensions: ({ query }) => listSuspensions(db, query),
+    suspend: ({ viewer, body }) => pushing(suspend(db, viewer, body)),
+    liftSuspension: ({ viewer, params }) => pushing(lift(db, viewer, params.id, settings.rateLimitScale)),
+    listDecisions: ({ query }) => listDecisions(db, query),
   } satisfies SomeHandlers;
 }

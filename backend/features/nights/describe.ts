@@ -3,7 +3,7 @@ import { posterUrl } from '@/features/posters/urls';
 import type { Night } from './find-night';
 import { defaultOccurrence, isWeekly, occurrenceAt, regularFacts, weekdayAfter, type Occurrence } from './series';
 
-type Described = Pick<Night, 'id' | 'series'>;
+type Described = Pick<Night, 'id' | 'series'> & Partial<Pick<Night, 'posterKey'>>;
 
 /** The occurrence that a night shows by default. A draft shows the start that it was given, if any. */
 export function shownOccurrence({ series, status }: Night, now = Date.now()): Occurrence | undefined {
@@ -24,7 +24,7 @@ function describe(night: Described, occurrence: Occurrence | undefined) {
     sequence,
     title,
     type,
-    thumbnailUrl: posterId && posterUrl(posterId, 'thumbnail.jpg'),
+    thumbnailUrl: posterId && posterUrl(posterId, 'thumbnail.jpg', night.posterKey),
     venueName: venue.name,
     lat: venue.lat,
     lng: venue.lng,
@@ -50,7 +50,7 @@ export function describeNight(night: Night, occurrence: Occurrence | undefined) 
     localEnd: described.localEnd ?? night.draftEnd?.slice(0, 16) ?? null,
     status: night.status,
     address: venue.address,
-    posterUrl: posterId && posterUrl(posterId, 'poster.jpg'),
+    posterUrl: posterId && posterUrl(posterId, 'poster.jpg', night.posterKey),
   };
 }
 

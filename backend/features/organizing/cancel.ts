@@ -11,6 +11,6 @@ export async function cancelNight(tx: Db, night: Night) {
   await tx.delete(nightFacts).where(eq(nightFacts.nightId, night.id));
   await tx
     .update(nights)
-    .set({ status: 'deleted', universityIds: [], requestKey: null, updatedAt: new Date() })
+    .set({ status: 'deleted', universityIds: [], requestKey: null, posterKey: null, updatedAt: new Date() })
     .where(eq(nights.id, night.id));
 }

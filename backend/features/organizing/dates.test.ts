@@ -60,7 +60,7 @@ describe('an edit of the series', () => {
   test('is refused once that date has begun, or the night was edited since', async () => {
     const { night, edit, editDate } = await thursdays([21]);
     setClock('2027-01-14T23:01');
-    await site.context.alerts.drain();
+    await site.drainAlerts();
     const before = await site.dump();
     expect(await edit({ startAt: '2027-01-15T01:00', fromDate: '2027-01-14', version: night.version })).toMatchObject({
       status: 409,
@@ -237,7 +237,7 @@ describe('attendees are told', () => {
     const { edit, alerts } = await thursdays([14], {});
     for (let move = 0; move < 100; move++) {
       await edit({ startAt: `2027-01-14T${move % 2 ? 22 : 19}:00` });
-      await site.context.alerts.drain();
+      await site.drainAlerts();
     }
     expect(await alerts()).toMatchObject([{ localStart: '2027-01-14T22:00' }]);
     expect(await site.rows('select count(*)::int from notifications')).toEqual([{ count: 1 }]);
@@ -247,7 +247,7 @@ describe('attendees are told', () => {
       ['18:00', 2],
     ]) {
       setClock(`2027-01-13T${time}`);
-      await site.context.alerts.drain();
+      await site.drainAlerts();
       expect(site.pushes).toHaveLength(pushes);
     }
   });
@@ -331,7 +331,7 @@ describe('followers of an artist', () => {
     await moderator.post(`/moderation/nights/${night.id}/hide`);
     await edit({ universityIds: [] });
     await moderator.post(`/moderation/nights/${night.id}/restore`);
-    await site.context.alerts.drain();
+    await site.drainAlerts();
     expect([await atPorto.alertKinds(), await atNone.alertKinds()]).toEqual([['artist_nearby'], ['artist_nearby']]);
   });
 });

@@ -33,7 +33,7 @@ describe('validation', () => {
   ])('takes %j and refuses the next step', async (good, bad, fields) => {
     const organizer = await site.organizer();
     await organizer.publish(good);
-    await site.context.alerts.drain();
+    await site.drainAlerts();
     const before = await site.dump();
     expect(await organizer.send('POST', '/nights', await organizer.nightBody(bad))).toMatchObject({
       status: 400,

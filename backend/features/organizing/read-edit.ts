@@ -4,6 +4,7 @@ import type { Db } from '@/database/database';
 import { cities } from '@/database/schema';
 import { resolveLineup } from '@/features/artists/lineup';
 import { venueCity } from '@/features/geo/venue-city';
+import type { Spend } from '@/features/limits/daily-limits';
 import type { Venue } from '@/features/nights/series';
 import { requireOwnPoster } from '@/features/posters/store';
 import type { Edit } from './edit-series';
@@ -19,7 +20,7 @@ async function pointOf(tx: Db, { lat, lng }: DateChanges): Promise<Partial<Venue
 }
 
 /** Looks up what a request names: its poster, its artists and the city of its point. */
-export async function readEdit(tx: Db, organizerId: string, changes: DateChanges): Promise<Edit> {
+export async function readEdit(tx: Db, organizerId: string, changes: DateChanges, spend: Spend): Promise<Edit> {
   const { title, type, description, posterUrl, lineup, venueName, address, startAt, endAt } = changes;
   const venue = given({ name: venueName, address, ...(await pointOf(tx, changes)) });
   return {
@@ -28,7 +29,7 @@ export async function readEdit(tx: Db, organizerId: string, changes: DateChanges
       type,
       description: description === '' ? null : description,
       posterId: typeof posterUrl === 'string' ? await requireOwnPoster(tx, organizerId, posterUrl) : posterUrl,
-      lineup: lineup && (await resolveLineup(tx, organizerId, lineup)),
+      lineup: lineup && (await resolveLineup(tx, organizerId, lineup, spend)),
     }),
     venue: Object.keys(venue).length > 0 ? venue : undefined,
     startAt,

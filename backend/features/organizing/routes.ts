@@ -1,6 +1,7 @@
 import type { AlertDispatcher } from '@/features/alerts/dispatcher';
 import { createDetailReader } from '@/features/detail/detail';
 import { impactOf } from '@/features/going/attendees';
+import { spenderFor } from '@/features/limits/daily-limits';
 import { prepareNightFinder } from '@/features/nights/find-night';
 import { isOpen, occurrenceAt } from '@/features/nights/series';
 import type { Services, SomeHandlers, Viewer } from '@/features/routing';
@@ -15,7 +16,8 @@ import {
   type Saved,
 } from './save-night';
 
-export function organizingRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
+export function organizingRoutes(services: Services & { alerts: AlertDispatcher }) {
+  const { db, events, alerts } = services;
   const findNight = prepareNightFinder(db);
   const readDetail = createDetailReader(db);
 
@@ -28,10 +30,12 @@ export function organizingRoutes({ db, events, alerts }: Services & { alerts: Al
   }
 
   return {
-    createNight: async ({ viewer, body }) => afterSaving(viewer, await createNight(db, viewer.id, body)),
-    updateNight: async ({ viewer, params, body }) =>
-      afterSaving(viewer, await updateNight(db, viewer, params.id, body)),
-    updateDate: async ({ viewer, params, body }) => afterSaving(viewer, await updateDate(db, viewer, params, body)),
+    createNight: async ({ body, ...call }) =>
+      afterSaving(call.viewer, await createNight(db, call.viewer.id, body, spenderFor(services, call))),
+    updateNight: async ({ params, body, ...call }) =>
+      afterSaving(call.viewer, await updateNight(db, call.viewer, params.id, body, spenderFor(services, call))),
+    updateDate: async ({ params, body, ...call }) =>
+      afterSaving(call.viewer, await updateDate(db, call.viewer, params, body, spenderFor(services, call))),
     deleteNight: ({ viewer, params }) => deleteNight(db, viewer, params.id).then(alerts.deliverSoon),
     cancelDate: ({ viewer, params }) => deleteDate(db, viewer, params).then(alerts.deliverSoon),
     readImpact: async ({ viewer, params, query }) =>

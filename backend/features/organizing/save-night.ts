@@ -2,12 +2,13 @@ import { missingToPublish, type DateChanges, type NewNight, type NightChanges } 
 import { and, eq } from 'drizzle-orm';
 import { pickBy, uniq } from 'es-toolkit';
 import { only, transact, type Db } from '@/database/database';
-import { lockUser } from '@/database/locks';
+import { lockUser, shareNamed } from '@/database/locks';
 import { nights, universities } from '@/database/schema';
 import { announceArtists } from '@/features/alerts/artist-alerts';
 import { listArtistsOf } from '@/features/artists/lineup';
 import { requireCatalogRows } from '@/features/catalog/references';
 import { followEdit } from '@/features/going/attendees';
+import type { Spend } from '@/features/limits/daily-limits';
 import { lockNight, lockNights, type Night } from '@/features/nights/find-night';
 import {
   isOpen,
@@ -21,7 +22,7 @@ import {
 } from '@/features/nights/series';
 import { writeSeries } from '@/features/nights/series-store';
 import type { Viewer } from '@/features/routing';
-import { invalid, notFound, Problem } from '@/foundation/problem';
+import { invalid, notFound, Problem, suspended } from '@/foundation/problem';
 import { cancelNight } from './cancel';
 import { cancelDate, editDate, editDraft, editSeries } from './edit-series';
 import { NO_POINT, readEdit } from './read-edit';
@@ -32,19 +33,35 @@ export interface Saved {
   sequence?: number;
 }
 
+async function lockOrganizer(tx: Db, organizerId: string) {
+  // Keeps a change of the cities from missing a night that is being saved.
+  await shareNamed(tx, 'cities');
+  // The gate checked this too, but a suspension may have come since.
+  if ((await lockUser(tx, organizerId)).suspended) throw suspended();
+}
+
 /** `now` lets sample data hold nights that were published before they began. */
 export function createNight(
   db: Db,
   organizerId: string,
   { requestKey, ...changes }: NewNight,
+  spend: Spend,
   now = Date.now(),
 ): Promise<Saved> {
   return transact(db, async (tx) => {
-    await lockUser(tx, organizerId);
+    await lockOrganizer(tx, organizerId);
     const [retried] = requestKey
       ? await lockNights(tx, and(eq(nights.organizerId, organizerId), eq(nights.requestKey, requestKey)))
       : [];
-    return applyChanges(tx, retried ?? (await insertBlankDraft(tx, organizerId, requestKey)), changes, now);
+    const saved = await applyChanges(
+      tx,
+      retried ?? (await insertBlankDraft(tx, organizerId, requestKey)),
+      changes,
+      spend,
+      now,
+    );
+    if (!retried && saved.night.status === 'draft') await spend(tx, 'drafts');
+    return saved;
   });
 }
 
@@ -75,7 +92,7 @@ function withOwnNight<Result>(
   work: (tx: Db, night: Night) => Promise<Result>,
 ) {
   return transact(db, async (tx) => {
-    await lockUser(tx, viewer.id);
+    await lockOrganizer(tx, viewer.id);
     const night = requireOrganizer(viewer, await lockNight(tx, viewer, id));
     if (version !== undefined && version !== night.version)
       throw new Problem('night_edited', 'This night was edited since that version.');
@@ -83,16 +100,22 @@ function withOwnNight<Result>(
   });
 }
 
-export const updateNight = (db: Db, viewer: Viewer, id: string, changes: NightChanges) =>
-  withOwnNight(db, viewer, id, changes.version, (tx, night) => applyChanges(tx, night, changes, Date.now()));
+export const updateNight = (db: Db, viewer: Viewer, id: string, changes: NightChanges, spend: Spend) =>
+  withOwnNight(db, viewer, id, changes.version, (tx, night) => applyChanges(tx, night, changes, spend, Date.now()));
 
 export const deleteNight = (db: Db, viewer: Viewer, id: string) => withOwnNight(db, viewer, id, undefined, cancelNight);
 
-export const updateDate = (db: Db, viewer: Viewer, { id, date }: { id: string; date: string }, changes: DateChanges) =>
+export const updateDate = (
+  db: Db,
+  viewer: Viewer,
+  { id, date }: { id: string; date: string },
+  changes: DateChanges,
+  spend: Spend,
+) =>
   withOwnNight(db, viewer, id, changes.version, async (tx, night): Promise<Saved> => {
     const target = openDate(night, date);
     requireNothingCleared(changes);
-    const series = editDate(night.series, target, await readEdit(tx, viewer.id, changes), Date.now());
+    const series = editDate(night.series, target, await readEdit(tx, viewer.id, changes, spend), Date.now());
     return { night: await store(tx, night, { series }), sequence: target.sequence };
   });
 
@@ -135,16 +158,19 @@ function requirePublishable(series: Series, now: number) {
   if (occurrenceAt(series, 0).start <= now) throw invalid({ startAt: 'in_the_past' });
 }
 
-async function applyChanges(tx: Db, before: Night, changes: NightChanges, now: number): Promise<Saved> {
+async function applyChanges(tx: Db, before: Night, changes: NightChanges, spend: Spend, now: number): Promise<Saved> {
   const status = nextStatus(before.status, changes.status);
   const universityIds = uniq(changes.universityIds ?? before.universityIds);
   await requireCatalogRows(tx, universities, 'universityIds', universityIds);
-  const edit = await readEdit(tx, before.organizerId, changes);
+  const edit = await readEdit(tx, before.organizerId, changes, spend);
 
   if (before.status === 'draft') {
     const endAt = edit.endAt === undefined ? (before.draftEnd ?? undefined) : edit.endAt;
     const series = editDraft(before.series, { ...edit, endAt }, changes.weekly);
-    if (status === 'published') requirePublishable(series, now);
+    if (status === 'published') {
+      requirePublishable(series, now);
+      await spend(tx, 'nights');
+    }
     const draftEnd = regularFacts(series, 0).times.start ? null : (endAt ?? null);
     return { night: await store(tx, before, { series, status, universityIds, draftEnd }) };
   }

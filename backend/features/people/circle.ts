@@ -1,7 +1,8 @@
 import { LIMITS, type Person } from '@nightlife/contract';
-import { eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '@/database/database';
-import { users } from '@/database/schema';
+import { isOnboarded, users } from '@/database/schema';
+import { found } from '@/foundation/problem';
 
 // The one place that decides who sees an attendee's name: accepted friends, and nobody else.
 
@@ -36,4 +37,24 @@ export const firstFriendIds = (ids: string[]) => ids.sort().slice(0, LIMITS.frie
 export async function findPerson(db: Db, userId: string) {
   const [person] = await db.select(personFields).from(users).where(eq(users.id, userId));
   return person;
+}
+
+export const blockBetween = (one: string | SQLWrapper, other: string | SQLWrapper) => sql<boolean>`exists (
+  select from blocks where (blocker_id, blocked_id) in ((${one}::uuid, ${other}::uuid), (${other}::uuid, ${one}::uuid)))`;
+
+/** Holds for the rows of `users` that are people: onboarded, and not deleted. */
+export const isPresent = sql<boolean>`(${isOnboarded} and ${users.deletionRequestedAt} is null)`;
+
+/** Holds for the people whom the viewer may find and ask to be friends. */
+export const isReachableBy = (viewerId: string) =>
+  sql<boolean>`(${isPresent} and not ${users.suspended} and not ${blockBetween(viewerId, users.id)})`;
+
+/** Keeps the account from being deleted until the transaction ends. */
+export async function holdPerson(tx: Db, userId: string) {
+  const [person] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isPresent))
+    .for('share');
+  return found(person, 'person');
 }

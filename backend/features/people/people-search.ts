@@ -2,8 +2,8 @@ import { LIMITS } from '@nightlife/contract';
 import { foldText, queryWords, searchWords } from '@nightlife/contract/search-text';
 import { and, ne, sql } from 'drizzle-orm';
 import type { Db } from '@/database/database';
-import { isOnboarded, users } from '@/database/schema';
-import { byName, personFields } from './circle';
+import { users } from '@/database/schema';
+import { byName, isReachableBy, personFields } from './circle';
 
 const MOST_PEOPLE = 20;
 
@@ -30,7 +30,7 @@ export async function searchPeople(db: Db, viewerId: string, query: string) {
   const people = await db
     .select(personFields)
     .from(users)
-    .where(and(matching(':*'), isOnboarded, ne(users.id, viewerId)))
+    .where(and(matching(':*'), isReachableBy(viewerId), ne(users.id, viewerId)))
     // Whole words first, then short names, so that "Ana" is not crowded out by every "Anabela".
     .orderBy(sql`${matching('')} desc`, sql`length(${users.displayName})`, users.id)
     .limit(MOST_PEOPLE);

@@ -18,7 +18,7 @@ async function served(bytes) {
   return { poster: await opened(posterUrl), thumbnail: await opened(thumbnailUrl), posterUrl };
 }
 
-test('a phone portrait comes out upright, at 1600 px, without its metadata, cached for long', async () => {
+test('a phone portrait comes out upright, at 1600 px, without its metadata, cached by its viewer alone', async () => {
   const photo = canvas(4032, 3024)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitude: '40/1 12/1 0/1' } })
@@ -30,7 +30,9 @@ test('a phone portrait comes out upright, at 1600 px, without its metadata, cach
     const { exif, xmp, orientation } = await image.metadata();
     expect([exif, xmp, orientation]).toEqual([undefined, undefined, undefined]);
   }
-  expect((await download(posterUrl)).headers.get('cache-control')).toContain('max-age=31536000');
+  const { headers } = await download(posterUrl);
+  expect(headers.get('cache-control')).toBe('private, max-age=86400');
+  expect((await fetch(site.url + posterUrl, { headers: { 'if-none-match': headers.get('etag') } })).status).toBe(304);
 });
 
 test('transparent areas turn white', async () => {

@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { posters } from '@/database/schema';
+import { spenderFor } from '@/features/limits/daily-limits';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { found, invalid } from '@/foundation/problem';
-import { storePoster } from './store';
+import { isServed, storePoster } from './store';
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
   let upload: Buffer | undefined;
@@ -18,18 +19,28 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
   return upload;
 }
 
-export function posterRoutes({ db }: Services) {
+// No shared cache may keep a poster, since it stops being served when its night is hidden.
+const CACHING = 'private, max-age=86400';
+
+export function posterRoutes(services: Services) {
+  const { db } = services;
   return {
-    uploadPoster: async ({ viewer, request }) => ({
-      posterUrl: await storePoster(db, viewer.id, await readUpload(request)),
+    uploadPoster: async (call) => ({
+      posterUrl: await storePoster(db, call.viewer.id, await readUpload(call.request), spenderFor(services, call)),
     }),
 
-    async readPoster({ params, reply }) {
+    async readPoster({ params, query, request, reply }) {
       const column = params.size === 'poster.jpg' ? posters.image : posters.thumbnail;
-      const [poster] = await db.select({ bytes: column }).from(posters).where(eq(posters.id, params.id));
+      const [poster] = await db
+        .select({ bytes: column })
+        .from(posters)
+        .where(and(eq(posters.id, params.id), isServed(query.key)));
       const { bytes } = found(poster, 'poster');
-      reply.header('cache-control', 'public, max-age=31536000, immutable');
-      return bytes;
+      const etag = `"${params.id}"`;
+      reply.header('cache-control', CACHING).header('etag', etag);
+      if (request.headers['if-none-match'] !== etag) return bytes;
+      reply.status(304);
+      return '';
     },
   } satisfies SomeHandlers;
 }

@@ -1,20 +1,24 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
-import { only, type Db } from '@/database/database';
+import { only, transact, type Db } from '@/database/database';
 import { posters } from '@/database/schema';
+import type { Spend } from '@/features/limits/daily-limits';
 import { invalid } from '@/foundation/problem';
 import { DAY_MS } from '@/foundation/time';
 import { prepareImage } from './prepare-image';
 import { posterIdIn, posterUrl } from './urls';
 
 /** Returns the poster's address. */
-export async function storePoster(db: Db, ownerId: string, upload: Buffer): Promise<string> {
+export async function storePoster(db: Db, ownerId: string, upload: Buffer, spend: Spend): Promise<string> {
   const images = await prepareImage(upload);
-  const { id } = only(
-    await db
-      .insert(posters)
-      .values({ ownerId, ...images })
-      .returning({ id: posters.id }),
-  );
+  const { id } = await transact(db, async (tx) => {
+    await spend(tx, 'posters');
+    return only(
+      await tx
+        .insert(posters)
+        .values({ ownerId, ...images })
+        .returning({ id: posters.id }),
+    );
+  });
   return posterUrl(id, 'poster.jpg');
 }
 
@@ -30,6 +34,18 @@ export async function requireOwnPoster(tx: Db, ownerId: string, url: string): Pr
   if (!poster) throw invalid({ posterUrl: 'unknown' });
   return poster.id;
 }
+
+export async function restrictPostersOf(tx: Db, nightId: string) {
+  const used = sql`${posters.id} in (select poster_id from night_facts where night_id = ${nightId})`;
+  await tx
+    .update(posters)
+    .set({ restricted: true })
+    .where(and(used, eq(posters.restricted, false)));
+}
+
+export const isServed = (key: string | undefined) => sql`(not ${posters.restricted} or exists (
+  select from night_facts join nights on nights.id = night_facts.night_id
+  where night_facts.poster_id = posters.id and (nights.status = 'published' or nights.poster_key = ${key ?? null})))`;
 
 /** An upload has a day to be used in a night. */
 export async function removeUnusedPosters(db: Db) {

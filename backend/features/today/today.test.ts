@@ -150,9 +150,9 @@ test.each([
 });
 
 test('a list takes at most two queries, however long, even just after a change', async () => {
-  const organizer = await site.organizer();
+  const organizer = await site.moderator();
   for (let at = 0; at < 35; at++) await organizer.go(await organizer.publish());
-  await site.context.alerts.drain();
+  await site.drainAlerts();
   setClock('2027-01-13T19:00');
   const query = vi.spyOn(site.db.$client, 'query');
   expect((await organizer.get('/today?limit=100')).tonight.items).toHaveLength(35);

@@ -6,13 +6,18 @@ import {
   artistAnnouncements,
   artistFollows,
   attendances,
+  blocks,
+  decisions,
   friendships,
   nights,
   notifications,
   reports,
   revisions,
+  suspensions,
+  usage,
   users,
 } from '@/database/schema';
+import { unlistArtistsBy } from '@/features/artists/lineup';
 import { endAllSessions } from '@/features/auth/sessions';
 import { removeUncreditedOccurrences } from '@/features/going/levels';
 import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
@@ -36,6 +41,10 @@ export function closeAccount(db: Db, userId: string) {
     await tx.delete(notifications).where(or(eq(notifications.userId, userId), eq(notifications.actorId, userId)));
     // The report stays, without its author or words, so that a night it helped to hide stays in the queue.
     await tx.update(reports).set({ reporterId: null, reason: '' }).where(eq(reports.reporterId, userId));
+    await tx.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
+    for (const table of [reports, suspensions, decisions]) await tx.delete(table).where(eq(table.userId, userId));
+    // Those that a moderator added are the catalog's.
+    if (user.role !== 'moderator') await unlistArtistsBy(tx, userId);
     await tx.delete(accounts).where(eq(accounts.userId, userId));
     await endAllSessions(tx, userId);
     await tx.update(users).set({ deletionRequestedAt: new Date(), searchWords: null }).where(eq(users.id, userId));
@@ -55,5 +64,6 @@ async function purge(tx: Db, userId: string) {
   await tx.update(artistAnnouncements).set({ afterUserId: null }).where(eq(artistAnnouncements.afterUserId, userId));
   await tx.delete(nights).where(eq(nights.organizerId, userId));
   await tx.delete(users).where(eq(users.id, userId));
+  await tx.delete(usage).where(eq(usage.who, userId));
   await tx.delete(revisions).where(eq(revisions.id, userId));
 }

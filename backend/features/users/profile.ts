@@ -7,9 +7,10 @@ import { claimPushToken } from '@/features/alerts/push-tokens';
 import { requireCatalogRows } from '@/features/catalog/references';
 import { readLevel } from '@/features/going/levels';
 import { moveMarks } from '@/features/going/university-change';
+import type { Spend } from '@/features/limits/daily-limits';
 import { searchWordsFor } from '@/features/people/people-search';
 import type { Viewer } from '@/features/routing';
-import { invalid, noSession } from '@/foundation/problem';
+import { invalid, noSession, suspended } from '@/foundation/problem';
 import { ageAt } from './age';
 
 export async function readProfile(db: Db, userId: string): Promise<Me> {
@@ -30,6 +31,7 @@ export function changeProfile(
   db: Db,
   viewer: Pick<Viewer, 'id' | 'sessionHash'>,
   { pushToken, alerts, ...changes }: ProfileChanges,
+  spend: Spend,
 ) {
   return transact(db, async (tx) => {
     const user = await lockUser(tx, viewer.id);
@@ -45,6 +47,9 @@ export function changeProfile(
         return 'under_age';
       }
     }
+    if (user.suspended && displayName && displayName !== user.displayName) throw suspended();
+    const changesUniversity = universityId !== undefined && universityId !== user.universityId;
+    if (changesUniversity && user.onboarded) await spend(tx, 'university_changes');
     await requireCatalogRows(tx, universities, 'universityId', universityId ? [universityId] : []);
     await requireCatalogRows(tx, cities, 'cityId', cityId ? [cityId] : []);
 
@@ -57,6 +62,6 @@ export function changeProfile(
       })
       .where(eq(users.id, user.id));
     if (pushToken !== undefined) await claimPushToken(tx, viewer, pushToken);
-    return universityId === undefined || universityId === user.universityId ? [] : moveMarks(tx, user, universityId);
+    return changesUniversity ? moveMarks(tx, user, universityId) : [];
   });
 }

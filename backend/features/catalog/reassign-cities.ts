@@ -1,0 +1,29 @@
+import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import type { Db } from '@/database/database';
+import { cities, nightFacts, nights } from '@/database/schema';
+import { locate } from '@/features/geo/borders';
+import { cityFor } from '@/features/geo/venue-city';
+
+/** Puts every unended night in the city that the present catalog gives its venue. */
+export async function reassignCities(tx: Db) {
+  const catalog = await tx.select().from(cities);
+  const unended = or(isNull(nights.lastEndAt), gt(nights.lastEndAt, new Date()));
+  const venues = await tx
+    .selectDistinct({
+      lat: sql<number>`${nightFacts.lat}`,
+      lng: sql<number>`${nightFacts.lng}`,
+      cityId: nightFacts.cityId,
+    })
+    .from(nightFacts)
+    .innerJoin(nights, eq(nights.id, nightFacts.nightId))
+    .where(and(unended, isNotNull(nightFacts.cityId)));
+  const moved = venues.flatMap((venue) => {
+    const whereabouts = locate(venue);
+    const city = whereabouts && cityFor(venue, whereabouts, catalog);
+    return city && city.id !== venue.cityId ? [{ ...venue, cityId: city.id }] : [];
+  });
+  await tx.execute(sql`
+    update night_facts set city_id = moved."cityId"
+    from nights, json_to_recordset(${JSON.stringify(moved)}::text::json) as moved (lat float8, lng float8, "cityId" uuid)
+    where nights.id = night_facts.night_id and ${unended} and (night_facts.lat, night_facts.lng) = (moved.lat, moved.lng)`);
+}

@@ -1,0 +1,137 @@
+import { id as idRule, type SuspensionTarget } from '@nightlife/contract';
+import { and, desc, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { transact, type Db } from '@/database/database';
+import { nights, reports, suspensions, users } from '@/database/schema';
+import { unlistArtistsBy } from '@/features/artists/lineup';
+import { lockNights } from '@/features/nights/find-night';
+import { isPresent, personFields } from '@/features/people/circle';
+import type { Call, Viewer } from '@/features/routing';
+import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
+import { found, Problem } from '@/foundation/problem';
+import { record, wasPublished } from './decisions';
+import { changeHiding } from './hiding';
+import { hideIfReported, REPORTS_THAT_HIDE, reportsAgainst } from './reports';
+
+async function findTarget(tx: Db, { userId, nightId, reportId }: SuspensionTarget) {
+  if (userId) return { userId };
+  if (nightId)
+    return found(
+      (await tx.select({ userId: nights.organizerId }).from(nights).where(wasPublished(nightId)))[0],
+      'night',
+    );
+  const { reporterId, reason } = found((await tx.select().from(reports).where(eq(reports.id, reportId!)))[0], 'report');
+  return { userId: found(reporterId ?? undefined, 'person'), reportId, reason };
+}
+
+async function lockPerson(tx: Db, userId: string) {
+  const [person] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isPresent))
+    .for('no key update');
+  return found(person, 'person');
+}
+
+/** A person's own nights that a suspension concerns, and those of others that they have an open report of. */
+async function lockNightsOf(tx: Db, userId: string) {
+  const unended = or(
+    isNull(nights.lastEndAt),
+    gt(nights.lastEndAt, new Date()),
+    sql`'suspension' = any(${nights.hiddenBy})`,
+  );
+  const reported = tx
+    .select({ id: reports.nightId })
+    .from(reports)
+    .where(and(eq(reports.reporterId, userId), eq(reports.status, 'open')));
+  const all = await lockNights(
+    tx,
+    and(
+      inArray(nights.status, ['published', 'hidden']),
+      or(and(eq(nights.organizerId, userId), unended), inArray(nights.id, reported)),
+    ),
+  );
+  return {
+    own: all.filter(({ organizerId }) => organizerId === userId),
+    reported: all.filter(({ organizerId }) => organizerId !== userId),
+  };
+}
+
+/** A report's author stays nameless in the record too. */
+const aboutPerson = ({ id, displayName }: typeof users.$inferSelect, reportId?: string | null) =>
+  reportId ? {} : { userId: id, subject: displayName };
+
+export const suspend = (db: Db, moderator: Viewer, asked: SuspensionTarget) =>
+  transact(db, async (tx) => {
+    const target = await findTarget(tx, asked);
+    const person = await lockPerson(tx, target.userId);
+    if (person.role === 'moderator') throw new Problem('not_allowed', 'A moderator cannot be suspended.');
+    const standing = await tx.select().from(suspensions).where(eq(suspensions.userId, person.id));
+    const same = standing.find(({ reportId }) => reportId === (asked.reportId ?? null));
+    if (same) return { id: same.id };
+
+    const releasedNightIds = standing[0]?.releasedNightIds ?? (await takeEffect(tx, person.id));
+    const [made] = await tx
+      .insert(suspensions)
+      .values({ ...target, releasedNightIds })
+      .returning();
+    await record(tx, moderator, 'suspend', aboutPerson(person, asked.reportId));
+    return { id: made!.id };
+  });
+
+/** Returns the nights that were hidden only through this person's reports. */
+async function takeEffect(tx: Db, userId: string): Promise<string[]> {
+  await tx.update(users).set({ suspended: true }).where(eq(users.id, userId));
+  const { own, reported } = await lockNightsOf(tx, userId);
+  for (const night of own) await changeHiding(tx, night, { add: ['suspension'] });
+  await unlistArtistsBy(tx, userId);
+
+  const released: string[] = [];
+  for (const night of reported) {
+    if (!night.hiddenBy.includes('reports') || (await reportsAgainst(tx, night.id)).length >= REPORTS_THAT_HIDE)
+      continue;
+    await changeHiding(tx, night, { remove: ['reports'] });
+    released.push(night.id);
+  }
+  return released;
+}
+
+export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
+  transact(db, async (tx) => {
+    const thisOne = eq(suspensions.id, id);
+    const person = await lockPerson(
+      tx,
+      found((await tx.select().from(suspensions).where(thisOne))[0], 'suspension').userId,
+    );
+    const { reportId, releasedNightIds } = found(
+      (await tx.delete(suspensions).where(thisOne).returning())[0],
+      'suspension',
+    );
+    await record(tx, moderator, 'lift', aboutPerson(person, reportId));
+    if ((await tx.$count(suspensions, eq(suspensions.userId, person.id))) > 0) return;
+
+    await tx.update(users).set({ suspended: false }).where(eq(users.id, person.id));
+    const { own, reported } = await lockNightsOf(tx, person.id);
+    for (const night of own) await changeHiding(tx, night, { remove: ['suspension'] });
+    // Hiding a night again is not a new hiding, so the daily limit has no say.
+    for (const night of reported)
+      await hideIfReported(tx, night, releasedNightIds.includes(night.id) ? undefined : scale);
+  });
+
+export async function listSuspensions(db: Db, { cursor, limit }: Call<'listSuspensions'>['query']) {
+  const after = decodeCursor(cursor, z.tuple([cursorInstant, idRule]));
+  const { id, createdAt, reason, reportId } = suspensions;
+  const rows = await db
+    .select({ id, createdAt, reason, reportId, person: personFields })
+    .from(suspensions)
+    .innerJoin(users, eq(users.id, suspensions.userId))
+    .where(after && sql`(${createdAt}, ${id}) < (${after[0]}, ${after[1]})`)
+    .orderBy(desc(createdAt), desc(id))
+    .limit(limit + 1);
+  const listed = rows.map((row) => ({
+    ...row,
+    person: row.reportId ? null : row.person,
+    createdAt: row.createdAt.toISOString(),
+  }));
+  return pageOf(listed, limit, (row) => [row.createdAt, row.id]);
+}
