@@ -38,6 +38,7 @@ test.describe('with a Mapbox token', () => {
     await button(page, 'Retry').click();
     await expect(page.locator('.leaflet-tile-loaded').first()).toHaveAttribute('src', /access_token=pk\.test/);
 
+    await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith(':pins')));
     await page.route('**/api/v1/**', (route) => route.abort());
     await page.reload();
     await expect(text(page, 'Offline')).toBeVisible();

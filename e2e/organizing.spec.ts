@@ -1,7 +1,7 @@
 import { samplePoster } from '../backend/demo/sample-poster';
 import { COIMBRA, kmNorthOf, PORTO } from '../backend/testing/client';
 import { expect, test, TONIGHT } from './support/fixtures';
-import { button, cards, choose, expectToday, field, openTab, text } from './support/screen';
+import { button, cards, choose, confirm, expectToday, field, openTab, text } from './support/screen';
 
 async function choosePoster(page, buffer) {
   const [chooser] = await Promise.all([
@@ -141,9 +141,10 @@ test('a third report hides a night, and a moderator restores it and edits the ca
 
   const page = await open(moderator);
   await openTab(page, 'Profile');
-  await button(page, 'Moderation').click();
+  await expect(page.getByRole('tab', { name: 'Profile, 1 waiting' })).toBeVisible();
+  await button(page, 'Moderation, 1 waiting').click();
   await expect(text(page, 'The venue is closed')).toBeVisible();
-  await button(page, 'Restore').first().click();
+  await button(page, 'Restore').click();
   await expect(text(page, 'No reports are waiting')).toBeVisible();
   await button(student, 'Refresh').click();
   await expectToday(student, ['Tonight', 'Disputed night']);
@@ -161,6 +162,6 @@ test('a third report hides a night, and a moderator restores it and edits the ca
   await field(page, 'Search').fill('coimbra');
   await button(page, 'Coimbra').click();
   await button(page, 'Delete').click();
-  await button(page, 'Delete').click();
+  await confirm(page, 'Delete');
   await expect(text(page, 'It is in use')).toBeVisible();
 });

@@ -39,6 +39,7 @@ test('nights move between sections as time passes', async ({ site, open }) => {
 });
 
 test('chips filter, far nights and a long Now fold, and long sections page', async ({ site, open }) => {
+  site.host = await site.moderator();
   for (let at = 1; at <= 4; at++)
     await site.publish({ title: `Now ${at}`, type: 'samba', startAt: `2027-01-14T19:1${at}` });
   await site.publish({ title: 'Azores', type: 'samba', ...PONTA_DELGADA });

@@ -67,14 +67,36 @@ describe('the session', () => {
     expect(WebBrowser.openAuthSessionAsync).not.toHaveBeenCalled();
   });
 
-  test('signing out offline still clears the keychain, the caches, the socket and pushes', async () => {
+  test('signing out offline clears the caches, the socket and pushes, and ends the session at the next chance', async () => {
     await phone.start();
     await press('Profile', 'tab');
     await press('Sign out');
-    expect([phone.keychain.size, await AsyncStorage.getAllKeys()]).toEqual([0, []]);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['has:unended-sessions']);
     expect(phone.sockets[0].disconnect).toHaveBeenCalled();
     expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled();
+
+    phone.answers['DELETE /auth/session'] = () => undefined;
+    await phone.wait(5000);
+    expect([phone.keychain.size, await AsyncStorage.getAllKeys()]).toEqual([0, []]);
   });
+});
+
+test('a second tap on the same spot does nothing, whatever is there by then, and a later one counts', async () => {
+  await phone.start();
+  const tap = (target, pageY) => fireEvent.press(target, { nativeEvent: { pageX: 200, pageY } });
+  const going = () => control("I'm going", 'switch');
+  tap(screen.getByTestId('night-card'), 700);
+  await phone.wait(250);
+  tap(going(), 710);
+  expect(going()).not.toBeChecked();
+
+  await phone.wait(250);
+  tap(going(), 710);
+  await phone.wait(150);
+  tap(going(), 705);
+  await phone.wait();
+  expect(going()).toBeChecked();
+  expect(phone.callsTo('POST /nights/night-1/going')).toHaveLength(1);
 });
 
 describe('location', () => {

@@ -48,3 +48,4 @@ export async function fillAboutYou(page, [day, month, year]) {
   for (const [label, value] of Object.entries({ 'Display name': 'New Person', Day: day, Month: month, Year: year }))
     await field(page, label).fill(value);
 }
+export const confirm = (page, name) => button(page.getByRole('dialog'), name).click();

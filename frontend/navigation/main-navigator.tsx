@@ -2,6 +2,7 @@ import { APP_NAME } from '@nightlife/contract/vocabulary';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -13,7 +14,9 @@ import { TodayScreen } from '@/screens/today';
 import { accountApi } from '@/services/api/account';
 import { catalogApi } from '@/services/api/catalog';
 import { friendsApi } from '@/services/api/friends';
+import { queueApi } from '@/services/api/queue';
 import { connectLive } from '@/services/live';
+import { selectMe } from '@/services/profile';
 import { usePalette, useWide } from '@/styles/theme';
 import { deferred, preloadBundles } from './deferred';
 import { linking, type StackRoutes, type TabRoutes } from './routes';
@@ -60,6 +63,8 @@ export function MainNavigator({ link }: { link: string | null }) {
   // Held here, outside any screen, so that the badges and names stay current and the device has a copy.
   useKeptFresh(friendsApi.useFriendsQuery());
   useKeptFresh(accountApi.useAlertsInfiniteQuery());
+  const moderates = useAppSelector((state) => selectMe(state)?.role === 'moderator');
+  useKeptFresh(queueApi.useQueueInfiniteQuery(moderates ? undefined : skipToken));
   catalogApi.useUniversitiesQuery();
   useEffect(() => (token ? dispatch(connectLive(token)) : undefined), [token, dispatch]);
   useEffect(() => {

@@ -20,13 +20,14 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps & { wide: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { requests, alerts } = useWaiting();
-  // Only the first page of alerts is counted.
-  const total = requests + alerts > 9 ? '9+' : String(requests + alerts);
+  const { requests, alerts, cases } = useWaiting();
+  const all = requests + alerts + cases;
+  // Only the first page of each is counted.
+  const total = all > 9 ? '9+' : String(all);
   const waiting =
-    total === '9+' || (requests > 0 && alerts > 0)
+    all > 9 || (all !== requests && all !== alerts)
       ? t('tabs.waiting', { total })
-      : t(requests > 0 ? 'tabs.requests' : 'tabs.alerts', { count: requests + alerts });
+      : t(requests > 0 ? 'tabs.requests' : 'tabs.alerts', { count: all });
 
   return (
     <View
@@ -40,13 +41,14 @@ export function TabPill({ state, navigation, insets, wide }: BottomTabBarProps &
       {state.routes.map((route, at) => {
         const name = route.name as keyof TabRoutes;
         const selected = at === state.index;
-        const count = name === 'Profile' ? requests + alerts : 0;
+        const count = name === 'Profile' ? all : 0;
         const title = t(`tabs.${name}`);
         const tone = selected ? 'onChrome' : 'onChromeHint';
         return (
           <Tappable
             key={name}
             role="tab"
+            repeatable
             aria-selected={selected}
             label={count > 0 ? `${title}, ${waiting}` : title}
             onPress={() => navigation.navigate(name, route.params)}

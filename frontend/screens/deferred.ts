@@ -1,4 +1,5 @@
 // What Today and Night Detail do not need. On the web it loads after them.
+export { ModerateButton } from '@/components/moderation/moderate-button';
 export { ArtistScreen } from './artist';
 export { ArtistsScreen } from './artists';
 export { EditorScreen } from './editor';

@@ -1,8 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { NightEditor } from '@/components/editor/night-editor';
+import { NotAllowed } from '@/components/ui/not-allowed';
 import { Screen } from '@/components/ui/screen';
-import { Notice, Pending } from '@/components/ui/states';
+import { Pending } from '@/components/ui/states';
 import { useMe } from '@/hooks/use-me';
 import type { ScreenProps } from '@/navigation/routes';
 import { organizingApi } from '@/services/api/organizing';
@@ -15,12 +16,12 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   const id = editedId ?? copiedId;
   const query = organizingApi.useEditedNightQuery(id ? { id, date } : skipToken);
   const night = query.currentData;
-  const forbidden = role === 'student' || night?.own === false;
 
-  if (forbidden || (id && !night)) {
+  if (role === 'student' || night?.own === false) return <NotAllowed title={t('night.edit')} />;
+  if (id && !night) {
     return (
       <Screen title={t('night.edit')}>
-        {forbidden ? <Notice icon="lock-closed-outline" text={t('problems.not_allowed')} /> : <Pending query={query} />}
+        <Pending query={query} />
       </Screen>
     );
   }

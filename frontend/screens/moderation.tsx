@@ -1,24 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogEditor } from '@/components/moderation/catalog-editor';
-import { ReportQueue } from '@/components/moderation/report-queue';
+import { Decisions, HiddenNights, ReportQueue, Suspensions } from '@/components/moderation/lists';
 import { ChipChoice } from '@/components/ui/chips';
+import { NotAllowed } from '@/components/ui/not-allowed';
 import { Screen } from '@/components/ui/screen';
-import type { CatalogName } from '@/services/api/moderation';
+import { useMe } from '@/hooks/use-me';
+
+const PARTS = {
+  reports: <ReportQueue />,
+  hidden: <HiddenNights />,
+  suspensions: <Suspensions />,
+  decisions: <Decisions />,
+  cities: <CatalogEditor key="cities" catalog="cities" />,
+  universities: <CatalogEditor key="universities" catalog="universities" />,
+  artists: <CatalogEditor key="artists" catalog="artists" />,
+};
+type Part = keyof typeof PARTS;
 
 export function ModerationScreen() {
   const { t } = useTranslation();
-  const [part, setPart] = useState<'reports' | CatalogName>('reports');
-  const options = {
-    reports: t('moderation.reports'),
-    cities: t('moderation.cities'),
-    universities: t('moderation.universities'),
-    artists: t('moderation.artists'),
-  };
+  const { role } = useMe();
+  const [part, setPart] = useState<Part>('reports');
+  if (role !== 'moderator') return <NotAllowed title={t('profile.moderation')} />;
+
+  const names = (Object.keys(PARTS) as Part[]).map((name) => [name, t(`moderation.${name}`)]);
   return (
     <Screen title={t('profile.moderation')}>
-      <ChipChoice options={options} value={part} onChange={setPart} />
-      {part === 'reports' ? <ReportQueue /> : <CatalogEditor key={part} catalog={part} />}
+      <ChipChoice options={Object.fromEntries(names) as Record<Part, string>} value={part} onChange={setPart} />
+      {PARTS[part]}
     </Screen>
   );
 }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { OwnNightCard } from '@/components/editor/own-night-card';
 import { Button } from '@/components/ui/button';
+import { NotAllowed } from '@/components/ui/not-allowed';
 import { Screen } from '@/components/ui/screen';
 import { Notice, Pending } from '@/components/ui/states';
 import { Heading } from '@/components/ui/text';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { useMe } from '@/hooks/use-me';
 import { useOffline } from '@/hooks/use-store';
 import type { ScreenProps } from '@/navigation/routes';
 import { organizingApi } from '@/services/api/organizing';
@@ -20,10 +22,12 @@ function useGroup(group: NightGroup) {
 
 export function MyNightsScreen({ navigation }: ScreenProps<'MyNights'>) {
   const { t } = useTranslation();
+  const { role } = useMe();
   const offline = useOffline();
   const groups = [useGroup('drafts'), useGroup('upcoming'), useGroup('past')];
   const unloaded = groups.find(({ query }) => !query.currentData)?.query;
   const retry = () => groups.forEach(({ query }) => query.refetch());
+  if (role === 'student') return <NotAllowed title={t('profile.myNights')} />;
   return (
     <Screen
       title={t('profile.myNights')}

@@ -9,13 +9,18 @@ import { Button } from '@/components/ui/button';
 import { Panel, Row } from '@/components/ui/rows';
 import { Page, Screen } from '@/components/ui/screen';
 import { Banner, Pending } from '@/components/ui/states';
+import { useMe } from '@/hooks/use-me';
 import { useNight } from '@/hooks/use-night';
 import { useNow } from '@/hooks/use-now';
 import { useOffline } from '@/hooks/use-store';
+import { deferred } from '@/navigation/deferred';
 import type { ScreenProps } from '@/navigation/routes';
+
+const ModerateButton = deferred('screens', 'ModerateButton', { inline: true });
 
 export function NightScreen({ route: { params }, navigation }: ScreenProps<'Night'>) {
   const { t } = useTranslation();
+  const { role } = useMe();
   const now = useNow();
   const offline = useOffline();
   const { query, night, missing, whole, loadedAt } = useNight(params.id, params.date);
@@ -66,6 +71,9 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
               })
             }
           />
+        )}
+        {whole && role === 'moderator' && night.status !== 'draft' && (
+          <ModerateButton nightId={night.id} hidden={!published} />
         )}
         {whole && published && !own && <ReportButton nightId={night.id} />}
       </Page>

@@ -3,7 +3,7 @@ import { Panel } from '@/components/ui/rows';
 import { Page, Screen } from '@/components/ui/screen';
 import { Words } from '@/components/ui/text';
 
-const TOPICS = ['stored', 'seen', 'location', 'deletion', 'credits'] as const;
+const TOPICS = ['stored', 'seen', 'location', 'limits', 'deletion', 'credits'] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();

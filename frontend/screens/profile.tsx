@@ -4,22 +4,29 @@ import { DeleteAccountButton, RolePanel, SignOutButton } from '@/components/prof
 import { AlertsPart } from '@/components/profile/alerts-part';
 import { FriendsPart } from '@/components/profile/friends-part';
 import { LevelPanel } from '@/components/profile/level-panel';
+import { SecurityPanel } from '@/components/profile/security-panel';
 import { AlertSettingsPanel, SettingsPanel } from '@/components/profile/settings-panels';
 import { ChipChoice } from '@/components/ui/chips';
 import { Page, Screen } from '@/components/ui/screen';
+import { Banner } from '@/components/ui/states';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
+import { useMe } from '@/hooks/use-me';
 import { useWaiting } from '@/hooks/use-waiting';
 import type { ProfilePart, TabRoutes } from '@/navigation/routes';
 import { accountApi } from '@/services/api/account';
 
 function YouPart() {
+  const { t } = useTranslation();
+  const { suspended } = useMe();
   useKeptFresh(accountApi.useMeQuery());
   return (
     <Page>
+      {suspended && <Banner text={t('problems.suspended')} />}
       <LevelPanel />
       <RolePanel />
       <SettingsPanel />
       <AlertSettingsPanel />
+      <SecurityPanel />
       <SignOutButton />
       <DeleteAccountButton />
     </Page>

@@ -6,7 +6,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { i18n } from '@/locales/i18n';
-import { sessionBegan, sessionEnded } from '@/store/session';
+import { sessionBegan } from '@/store/session';
 import type { Thunk } from '@/store/store';
 import { accountApi } from './api/account';
 import { storeToken } from './device-storage';
@@ -71,11 +71,3 @@ export const finishSignIn =
     await storeToken(token);
     dispatch(sessionBegan(token));
   };
-
-/** Signs out here at once, and tells the server if it can be reached. */
-export const signOut = (): Thunk => (dispatch, getState) => {
-  const headers = { authorization: `Bearer ${getState().session.token}` };
-  fetch(apiUrl('DELETE /auth/session'), { method: 'DELETE', headers }).catch(() => {});
-  dispatch(sessionEnded());
-  showPath('/');
-};

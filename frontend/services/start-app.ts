@@ -10,6 +10,7 @@ import { handOverToOpener } from './page-address';
 import { pushGateway } from './push-gateway';
 import { showRefusal } from './refusals';
 import { finishSignIn, isSignInLink } from './sign-in';
+import { finishSignOuts } from './sign-out';
 
 /** Restores the session and starts what runs for as long as the app does. Returns the function that stops it. */
 export function startApp(store: Store): () => void {
@@ -32,7 +33,13 @@ export function startApp(store: Store): () => void {
   })();
 
   const links = Linking.addEventListener('url', ({ url }) => void followLink(url));
-  const stops = [() => links.remove(), keepCopy(store), cleanUpAfterSessions(store), watchConnection(store)];
+  const stops = [
+    () => links.remove(),
+    keepCopy(store),
+    cleanUpAfterSessions(store),
+    watchConnection(store),
+    finishSignOuts(),
+  ];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -107,7 +107,8 @@ export function setUpPhone() {
     Object.assign(phone, { system, keychain, me, card, answers, calls: [], sockets: [] });
     phone.callsTo = (route) => phone.calls.filter((call) => call.route === route);
 
-    global.fetch = async (request) => {
+    global.fetch = async (...given) => {
+      const request = new Request(...given);
       const { pathname, search } = new URL(request.url);
       const body = await request.text();
       const call = {
@@ -117,7 +118,7 @@ export function setUpPhone() {
       };
       phone.calls.push(call);
       const json = JSON.stringify(answers[call.route](call.body));
-      const response = { ok: true, status: 200, text: async () => json, clone: () => response };
+      const response = { ok: true, status: json ? 200 : 204, text: async () => json, clone: () => response };
       return response;
     };
     io.mockImplementation(() => {

@@ -30,6 +30,8 @@ export function CatalogEditor({ catalog }: { catalog: CatalogName }) {
   const items = (whole.data as Listed[] | undefined)?.filter(({ name, shortName = '' }) =>
     matchesQuery(`${name} ${shortName}`, search.query),
   );
+  const all: Listed[] | undefined =
+    catalog === 'artists' ? artists.currentData?.pages.flatMap((page) => page.items) : whole.data;
   const onePage = {
     ...whole,
     currentData: items && { pages: [{ items, nextCursor: null }] },
@@ -50,7 +52,13 @@ export function CatalogEditor({ catalog }: { catalog: CatalogName }) {
           </View>
         }
       />
-      {editing && <CatalogRowDialog catalog={catalog} row={editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <CatalogRowDialog
+          catalog={catalog}
+          row={all?.find(({ id }) => id === editing.id) ?? editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -5,8 +5,9 @@ import { Confirmation, Dialog } from '@/components/ui/dialog';
 import { FieldError, SelectField, TextField } from '@/components/ui/fields';
 import { useCities } from '@/hooks/use-me';
 import { moderationApi, type CatalogName } from '@/services/api/moderation';
-import { asRefusal, refusalText } from '@/services/refusals';
+import { asRefusal, faultText, refusalText } from '@/services/refusals';
 import { readNumber } from '@/utils/coordinates';
+import { MergeDialog } from './merge-dialog';
 
 type FieldName = 'name' | 'shortName' | 'lat' | 'lng' | 'cityId' | 'aliases';
 export type CatalogRow = { id?: string } & Partial<Record<FieldName, string | number | string[]>>;
@@ -29,24 +30,30 @@ export function CatalogRowDialog({
 }) {
   const { t } = useTranslation();
   const cities = useCities();
-  const [values, setValues] = useState(row);
-  const [deleting, setDeleting] = useState(false);
+  // The row as it was shown when typing began, and after a conflict as it now stands.
+  const [shown, setShown] = useState(row);
+  const [typed, setTyped] = useState<CatalogRow>({});
+  const [step, setStep] = useState<'deleting' | 'merging'>();
   const [save, { isLoading, error }] = moderationApi.useSaveCatalogRowMutation();
   const [remove, removal] = moderationApi.useDeleteCatalogRowMutation();
   const { id } = row;
   const { code, fields } = asRefusal(error);
+  const conflict = code === 'wrong_state';
+  const base = conflict ? row : shown;
+  const values = { ...base, ...typed };
   const textOf = (field: FieldName) => [values[field] ?? ''].flat().join('\n');
   const closeUnlessRefused = async (request: Promise<{ error?: unknown }>) => void ((await request).error || onClose());
 
-  if (deleting && id) {
+  if (step === 'merging' && id) return <MergeDialog artist={{ id, name: String(row.name) }} onClose={onClose} />;
+  if (step === 'deleting' && id) {
     return (
       <Confirmation
         title={t('common.removeNamed', { name: row.name })}
-        text={t('moderation.deleteWarning')}
+        text={t(catalog === 'artists' ? 'moderation.removeArtistWarning' : 'moderation.deleteWarning')}
         action={t('common.delete')}
         request={removal}
         onConfirm={() => closeUnlessRefused(remove({ catalog, id }))}
-        onClose={() => setDeleting(false)}
+        onClose={() => setStep(undefined)}
       />
     );
   }
@@ -59,12 +66,17 @@ export function CatalogRowDialog({
     // An empty number goes as empty text, so that the server names it as missing and does not keep the old one.
     return isNumeric(field) ? (readNumber(textOf(field)) ?? '') : textOf(field);
   }
-  const body = Object.fromEntries(FIELDS[catalog].map((field) => [field, valueOf(field)]));
+  function submit() {
+    const body = Object.fromEntries(FIELDS[catalog].map((field) => [field, valueOf(field)]));
+    const was = Object.fromEntries(FIELDS[catalog].map((field) => [field, base[field]]));
+    setShown(base);
+    return closeUnlessRefused(save({ catalog, id, body: id ? { ...body, was } : body }));
+  }
   return (
     <Dialog title={t(id ? 'moderation.editRow' : 'moderation.add')} onClose={onClose}>
       {FIELDS[catalog].map((field) => {
-        const fault = fields?.[field] && refusalText({ code, fields: { [field]: fields[field] } });
-        const onChange = (text: string) => setValues({ ...values, [field]: text });
+        const fault = faultText(error, field);
+        const onChange = (text: string) => setTyped({ ...typed, [field]: text });
         return field === 'cityId' ? (
           <SelectField
             key={field}
@@ -87,13 +99,12 @@ export function CatalogRowDialog({
           />
         );
       })}
-      <FieldError error={error && !fields ? refusalText(error) : undefined} />
-      <Button
-        title={t('common.save')}
-        busy={isLoading}
-        onPress={() => closeUnlessRefused(save({ catalog, id, body }))}
-      />
-      {id && <Button title={t('common.delete')} look="dangerOutlined" onPress={() => setDeleting(true)} />}
+      <FieldError error={conflict ? t('moderation.rowChanged') : error && !fields ? refusalText(error) : undefined} />
+      <Button title={t('common.save')} busy={isLoading} onPress={submit} />
+      {id && catalog === 'artists' && (
+        <Button title={t('moderation.merge')} look="outlined" onPress={() => setStep('merging')} />
+      )}
+      {id && <Button title={t('common.delete')} look="dangerOutlined" onPress={() => setStep('deleting')} />}
     </Dialog>
   );
 }

@@ -7,15 +7,17 @@ import { Confirmation } from '@/components/ui/dialog';
 import { Panel, Row } from '@/components/ui/rows';
 import { useMe } from '@/hooks/use-me';
 import { useAppDispatch } from '@/hooks/use-store';
+import { useWaiting } from '@/hooks/use-waiting';
 import { accountApi } from '@/services/api/account';
 import { showPath } from '@/services/page-address';
-import { signOut } from '@/services/sign-in';
+import { signOut } from '@/services/sign-out';
 import { sessionEnded } from '@/store/session';
 
 export function RolePanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMe();
+  const { cases } = useWaiting();
   const [askingTerms, setAskingTerms] = useState(false);
   const [becomeOrganizer, request] = accountApi.useBecomeOrganizerMutation();
 
@@ -36,6 +38,7 @@ export function RolePanel() {
           <Row
             icon="shield-checkmark-outline"
             title={t('profile.moderation')}
+            detail={cases > 0 ? t('tabs.waiting', { total: cases }) : undefined}
             onPress={() => navigation.navigate('Moderation')}
           />
         )}

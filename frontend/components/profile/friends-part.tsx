@@ -22,15 +22,18 @@ export function FriendsPart() {
   const found = friendsApi.usePeopleQuery(searching ? { q: search.query } : skipToken);
   const friends = friendsApi.useFriendsQuery();
   const circle = friends.data;
+  const blocked = friendsApi.useBlockedQuery();
   useKeptFresh(friends);
+  useKeptFresh(blocked);
 
-  function sections(): { title?: string; data: Person[] }[] {
+  function sections(): { title?: string; blocked?: true; data: Person[] }[] {
     if (!circle) return [];
     if (searching) return [{ data: found.currentData ?? [] }];
     return [
       { title: t('friends.incoming'), data: circle.incoming.map(({ user }) => user) },
       { title: t('profile.friends'), data: circle.friends },
       { title: t('friends.outgoing'), data: circle.outgoing.map(({ user }) => user) },
+      { title: t('friends.blocked'), blocked: true, data: blocked.data ?? [] },
     ];
   }
 
@@ -46,7 +49,9 @@ export function FriendsPart() {
       {...touchHandlers}
       sections={steady.sections}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PersonRow person={item} circle={steady.circle!} />}
+      renderItem={({ item, section }) => (
+        <PersonRow person={item} circle={steady.circle!} blocked={Boolean(section.blocked)} />
+      )}
       renderSectionHeader={({ section: { title } }) => (title ? <Heading tone="action">{title}</Heading> : null)}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

@@ -6,18 +6,21 @@ import { Confirmation } from '@/components/ui/dialog';
 import { CardRow } from '@/components/ui/rows';
 import { useAttempt } from '@/hooks/use-attempt';
 import { friendsApi } from '@/services/api/friends';
+import { PersonMenu } from './person-menu';
 
 /** A person, with whatever can be done next between them and the viewer. */
-export function PersonRow({ person: { id, displayName, tag }, circle }: { person: Person; circle: FriendCircle }) {
+export function PersonRow({ person, circle, blocked }: { person: Person; circle: FriendCircle; blocked: boolean }) {
+  const { id, displayName, tag } = person;
   const { t } = useTranslation();
   const attempt = useAttempt();
   const [removing, setRemoving] = useState(false);
   const [request, requesting] = friendsApi.useRequestFriendMutation();
   const [answer, answering] = friendsApi.useAnswerFriendMutation();
   const [remove, removal] = friendsApi.useRemoveFriendMutation();
-  const working = requesting.isLoading || answering.isLoading || removal.isLoading;
+  const [unblock, unblocking] = friendsApi.useUnblockMutation();
+  const working = [requesting, answering, removal, unblocking].some(({ isLoading }) => isLoading);
 
-  const action = (name: 'add' | 'accept' | 'decline' | 'withdraw' | 'remove', onPress: () => unknown) => (
+  const action = (name: 'add' | 'accept' | 'decline' | 'withdraw' | 'remove' | 'unblock', onPress: () => unknown) => (
     <Button
       title={t(`friends.${name}`)}
       label={`${t(`friends.${name}`)} ${displayName}`}
@@ -27,16 +30,17 @@ export function PersonRow({ person: { id, displayName, tag }, circle }: { person
     />
   );
 
-  function actions() {
-    const requestId = circle.incoming.find(({ user }) => user.id === id)?.requestId;
-    if (requestId) {
-      return (
-        <>
-          {action('decline', () => attempt(answer({ id: requestId, body: { status: 'declined' } })))}
-          {action('accept', () => attempt(answer({ id: requestId, body: { status: 'accepted' } })))}
-        </>
-      );
-    }
+  const requestId = circle.incoming.find(({ user }) => user.id === id)?.requestId;
+  // Two buttons and the menu would leave no room for the name.
+  const answers = requestId && (
+    <>
+      {action('decline', () => attempt(answer({ id: requestId, body: { status: 'declined' } })))}
+      {action('accept', () => attempt(answer({ id: requestId, body: { status: 'accepted' } })))}
+    </>
+  );
+
+  function nextStep() {
+    if (blocked) return action('unblock', () => attempt(unblock({ userId: id })));
     if (circle.friends.some((friend) => friend.id === id)) return action('remove', () => setRemoving(true));
     if (circle.outgoing.some(({ user }) => user.id === id))
       return action('withdraw', () => attempt(remove({ userId: id })));
@@ -44,8 +48,9 @@ export function PersonRow({ person: { id, displayName, tag }, circle }: { person
   }
 
   return (
-    <CardRow title={displayName} detail={`#${tag}`}>
-      {actions()}
+    <CardRow title={displayName} detail={`#${tag}`} footer={answers}>
+      {!answers && nextStep()}
+      <PersonMenu person={person} blocked={blocked} />
       {removing && (
         <Confirmation
           title={t('common.removeNamed', { name: displayName })}

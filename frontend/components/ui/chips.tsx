@@ -58,8 +58,10 @@ export function ChipRow({ children }: { children: ReactNode }) {
       >
         {children}
       </ScrollView>
-      {arrows && <IconButton icon="chevron-back" label={t('common.earlierChips')} onPress={() => move(-1)} />}
-      {arrows && <IconButton icon="chevron-forward" label={t('common.moreChips')} onPress={() => move(1)} />}
+      {arrows && (
+        <IconButton repeatable icon="chevron-back" label={t('common.earlierChips')} onPress={() => move(-1)} />
+      )}
+      {arrows && <IconButton repeatable icon="chevron-forward" label={t('common.moreChips')} onPress={() => move(1)} />}
     </View>
   );
 }

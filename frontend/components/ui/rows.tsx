@@ -1,5 +1,6 @@
-import type { ReactNode, Ref } from 'react';
+import { useId, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { takesTap } from '@/services/second-tap';
 import { layout, usePalette, useSurfaces } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
@@ -62,10 +63,11 @@ export function Row({ title, detail, icon, onPress, children }: RowProps) {
 }
 
 /** A row that stands alone in a list. */
-export function CardRow(props: RowProps) {
+export function CardRow({ footer, ...props }: RowProps & { footer?: ReactNode }) {
   return (
     <View style={[useSurfaces().card, styles.card]}>
       <Row {...props} />
+      {footer && <View style={[layout.row, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -80,13 +82,14 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, detail, value, onChange, disabled }: SwitchRowProps) {
   const { outline, hint, onChrome, highlight } = usePalette();
+  const control = useId();
   const thumb = Platform.OS === 'web' ? { activeThumbColor: highlight } : undefined;
   return (
     <Row title={title} detail={detail}>
       <Switch
         aria-label={title}
         value={value}
-        onValueChange={onChange}
+        onValueChange={(next) => void (takesTap({ control }) && onChange(next))}
         disabled={disabled}
         trackColor={{ true: outline, false: hint }}
         thumbColor={onChrome}
@@ -101,5 +104,6 @@ const styles = StyleSheet.create({
   tight: { gap: 5 },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44, paddingVertical: 4 },
   card: { paddingHorizontal: 14, paddingVertical: 6 },
+  footer: { justifyContent: 'flex-end', paddingBottom: 6 },
   webSwitch: { height: 26, width: 52 },
 });

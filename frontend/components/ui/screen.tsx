@@ -35,6 +35,7 @@ export function Screen({ title, kind = 'pushed', headerEnd, footer, loadedAt, ch
         <View style={[layout.column, layout.row, styles.header, kind === 'pushed' && styles.besideBack]}>
           {kind === 'pushed' && (
             <IconButton
+              repeatable
               icon="chevron-back"
               tone="onChrome"
               label={t('common.back')}

@@ -31,6 +31,8 @@ export const accountApi = api.injectEndpoints({
       ...calls('POST /me/organizer'),
       onQueryStarted: keepProfile,
     }),
+    changePassword: build.mutation(calls('POST /me/password')),
+    renewRecoveryCode: build.mutation(calls('POST /me/recovery-code')),
     deleteMe: build.mutation(calls('DELETE /me')),
     alerts: build.infiniteQuery({ ...pages('GET /notifications'), providesTags: onceFetched('Alerts') }),
     readAlerts: build.mutation({

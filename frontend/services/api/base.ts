@@ -1,4 +1,13 @@
-import type { FieldFaults, Input, Output, Page, ProblemBody, ProblemCode, Route } from '@nightlife/contract';
+import type {
+  FieldFaults,
+  Input,
+  Output,
+  Page,
+  ProblemBody,
+  ProblemCode,
+  ReachedLimit,
+  Route,
+} from '@nightlife/contract';
 import { API_PREFIX } from '@nightlife/contract/vocabulary';
 import {
   createApi,
@@ -15,6 +24,7 @@ import { sessionEnded } from '@/store/session';
 export interface Refusal {
   code: ProblemCode | 'offline';
   fields?: FieldFaults;
+  limit?: ReachedLimit;
 }
 
 /** A route's answer as the cache holds it. */

@@ -9,5 +9,8 @@ export const friendsApi = api.injectEndpoints({
     requestFriend: build.mutation({ ...calls('POST /friends/requests'), invalidatesTags: FRIENDSHIP_TOPICS }),
     answerFriend: build.mutation({ ...calls('PATCH /friends/requests/:id'), invalidatesTags: FRIENDSHIP_TOPICS }),
     removeFriend: build.mutation({ ...calls('DELETE /friends/:userId'), invalidatesTags: FRIENDSHIP_TOPICS }),
+    blocked: build.query({ ...lists('GET /blocks'), providesTags: ['Friends'] }),
+    block: build.mutation({ ...calls('POST /blocks/:userId'), invalidatesTags: FRIENDSHIP_TOPICS }),
+    unblock: build.mutation({ ...calls('DELETE /blocks/:userId'), invalidatesTags: ['Friends'] }),
   }),
 });

@@ -1,5 +1,5 @@
 import type { OccurrenceRef } from '@nightlife/contract';
-import { api, call, calls, composed, lists, onceFetched, pages, type Answer, type ApiState } from './base';
+import { api, call, composed, lists, onceFetched, pages, type Answer, type ApiState } from './base';
 import { keptCard } from './today';
 
 export type NightView = Answer<'GET /nights/:id'>;
@@ -34,7 +34,6 @@ export const nightsApi = api.injectEndpoints({
       query: ({ nightId: id, occurrenceDate, going }) =>
         call(going ? 'POST /nights/:id/going' : 'DELETE /nights/:id/going', { id, occurrenceDate }),
     }),
-    reportNight: build.mutation({ ...calls('POST /nights/:id/report'), invalidatesTags: ['Reports'] }),
   }),
 });
 
