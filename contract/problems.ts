@@ -49,6 +49,7 @@ export const FIELD_FAULTS = [
   'image_damaged',
   'image_too_many_bytes',
   'image_too_many_pixels',
+  'image_too_heavy',
 ] as const;
 export type FieldFault = (typeof FIELD_FAULTS)[number];
 export type FieldFaults = Record<string, FieldFault>;

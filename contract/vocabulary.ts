@@ -58,6 +58,12 @@ export type HidingCause = (typeof HIDING_CAUSES)[number];
 export const DECISIONS = ['hide', 'restore', 'dismiss', 'suspend', 'lift', 'merge_artist', 'remove_artist'] as const;
 export type DecisionKind = (typeof DECISIONS)[number];
 
+export const LANGUAGE_TAGS = ['pt-PT', 'en'] as const;
+export type Language = (typeof LANGUAGE_TAGS)[number];
+
+export const PUSH_PLATFORMS = ['ios', 'android'] as const;
+export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
+
 export const APP_NAME = 'Nightlife Guide';
 export const API_PREFIX = '/api/v1';
 export const APP_REDIRECT_URI = 'nightlife://auth';

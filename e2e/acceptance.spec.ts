@@ -137,7 +137,14 @@ test('9. Artist alert', async ({ site, open }) => {
   await expect(button(page, 'Following Artista Zé')).toBeVisible();
 
   const night = await site.publish({ title: 'Zé in Porto', ...PORTO, lineup: [{ name: 'artista ze' }] });
-  await expect.poll(site.pushes).toEqual([{ token: 'phone-in-porto', kind: 'artist_nearby', nightId: night.id }]);
+  await expect.poll(site.pushes).toEqual([
+    {
+      token: 'phone-in-porto',
+      kind: 'artist_nearby',
+      nightId: night.id,
+      occurrenceDate: expect.stringMatching(/^2027-01-1[45]$/),
+    },
+  ]);
   await page.evaluate((detail) => dispatchEvent(new CustomEvent('nightlife:push', { detail })), site.pushes()[0]);
   await expect(page.getByRole('heading', { name: 'Zé in Porto' })).toBeVisible();
   await button(page, 'Artista Zé').click();
@@ -173,7 +180,14 @@ test('11. Organizer edit', async ({ site, open }) => {
   await button(editor, 'Save changes').click();
   await expect(cards(editor)).toContainText(/Fri 15 Jan, 01:00.*1 going/);
 
-  await expect.poll(site.pushes).toEqual([{ token: 'attendee-phone', kind: 'night_changed', nightId: night.id }]);
+  await expect.poll(site.pushes).toEqual([
+    {
+      token: 'attendee-phone',
+      kind: 'night_changed',
+      nightId: night.id,
+      occurrenceDate: expect.stringMatching(/^2027-01-1[45]$/),
+    },
+  ]);
   const page = await open(student, { path: '/profile' });
   await choose(page, 'Alerts');
   await button(page, /It has a new time, Fri 15 Jan, 01:00/).click();

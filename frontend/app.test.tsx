@@ -226,22 +226,31 @@ test('a list does not change under a finger', async () => {
 });
 
 describe('pushes', () => {
-  test('one tapped while the app was closed opens its night once, after the session loads', async () => {
+  test('one tapped while the app was closed opens its night and date once, after the session loads', async () => {
     const tapped = {
       notification: {
-        request: { identifier: 'push-1', content: { data: { kind: 'artist_nearby', nightId: 'night-1' } } },
+        request: {
+          identifier: 'push-1',
+          content: { data: { kind: 'artist_nearby', nightId: 'night-1', occurrenceDate: '2027-01-21' } },
+        },
       },
     };
     Notifications.getLastNotificationResponse.mockReturnValue(tapped);
     await phone.start();
     expect(control("I'm going", 'switch')).toBeOnTheScreen();
+    expect(phone.callsTo('GET /nights/night-1')[0].search).toBe('?occurrenceDate=2027-01-21');
     await press('Back');
     await phone.emit(phone.system, 'push', tapped);
     expect(screen.queryByRole('switch')).toBeNull();
   });
 
   test.each([
-    ['granted', true, async () => ({ data: 'device token' }), [{ pushToken: 'device token' }]],
+    [
+      'granted',
+      true,
+      async () => ({ data: 'device token' }),
+      [{ pushToken: 'device token', pushPlatform: Platform.OS, pushLanguage: 'en' }],
+    ],
     ['denied', false, async () => ({ data: 'device token' }), []],
     ['granted', true, () => Promise.reject(new Error('no push service')), []],
   ])(

@@ -23,8 +23,15 @@ function step({ doing, inputs, stamp, command }) {
 
   // Progress goes to standard error, since `npm pack` prints its result on standard output.
   console.error(`${doing}…`);
-  const { status } = spawnSync(command, { shell: true, stdio: ['ignore', 2, 2] });
-  if (status !== 0) process.exit(status ?? 1);
+  const { status, stdout } = spawnSync(`${command} 2>&1`, {
+    shell: true,
+    stdio: ['ignore', 'pipe', 2],
+    maxBuffer: Infinity,
+  });
+  if (status !== 0) {
+    console.error(String(stdout));
+    process.exit(status ?? 1);
+  }
   mkdirSync(dirname(stamp), { recursive: true });
   writeFileSync(stamp, fingerprint);
 }

@@ -14,20 +14,35 @@ export interface Database {
   migrate: () => Promise<void>;
   /** Upkeep that PostgreSQL does by itself and the embedded database does not. */
   maintain?: () => Promise<void>;
+  /** Copies the embedded database's files as of one moment. Queries wait meanwhile. */
+  copyTo?: (folder: string) => Promise<void>;
   close: () => Promise<void>;
 }
 
 const DEADLOCK = '40P01';
 
-/** Runs `work` in a transaction, again if PostgreSQL ends it to break a deadlock. */
-export async function transact<Result>(db: Db, work: (tx: Db) => Promise<Result>, triesLeft = 4): Promise<Result> {
+async function attempt<Result>(db: Db, turn: SQL, work: (tx: Db) => Promise<Result>, triesLeft = 4): Promise<Result> {
   try {
-    return await db.transaction(work);
+    return await db.transaction(async (tx) => {
+      await tx.execute(turn);
+      return work(tx);
+    });
   } catch (error) {
     if (sqlState(error) !== DEADLOCK || triesLeft === 1) throw error;
-    return transact(db, work, triesLeft - 1);
+    return attempt(db, turn, work, triesLeft - 1);
   }
 }
+
+/**
+ * Runs `work` in a transaction beside others. To stay clear of deadlocks it locks one person, then nights, then their
+ * occurrences, each in order of id. If PostgreSQL finds one all the same, it is run again.
+ */
+export const transact = <Result>(db: Db, work: (tx: Db) => Promise<Result>) =>
+  attempt(db, sql`select pg_advisory_xact_lock_shared(hashtextextended('writing', 0))`, work);
+
+/** For the rare change that reaches many people's rows. No other transaction runs meanwhile, so it needs no order. */
+export const transactAlone = <Result>(db: Db, work: (tx: Db) => Promise<Result>) =>
+  attempt(db, sql`select pg_advisory_xact_lock(hashtextextended('writing', 0))`, work);
 
 /** Like `inArray`, with one parameter however long the list is. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {

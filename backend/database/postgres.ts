@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_FOLDER } from '@/foundation/paths';
 import type { Database } from './database';
+import { watchPool } from './watchdog';
 
 const ignore = () => {};
 
@@ -11,33 +12,19 @@ export function connectPostgres(connectionString: string): Database {
   const pool = new pg.Pool({
     connectionString,
     max: 12,
-    connectionTimeoutMillis: 8000,
+    connectionTimeoutMillis: 6000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
   // A lost connection also fails its query, which is where it is answered. Unheard, the event would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  reclaimLostConnections(pool);
+  watchPool(pool);
   return {
     db: drizzle({ client: pool, casing: 'snake_case' }),
     pool,
     migrate: () => migrateAlone(pool),
     close: () => pool.end(),
   };
-}
-
-// Drizzle never gives back a connection whose `begin` failed, so a few outages would leave the pool without any.
-function reclaimLostConnections(pool: pg.Pool) {
-  const lent = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => lent.add(client)).on('release', (_error, client) => lent.delete(client));
-  pool.on('connect', (client) =>
-    client.once('end', () => {
-      if (!lent.has(client)) return;
-      client.release(true);
-      // Its borrower may still release it, and a second release throws.
-      client.release = ignore;
-    }),
-  );
 }
 
 // Servers that start together would collide. Closing the connection frees the lock.

@@ -2,8 +2,10 @@ import { cpSync, existsSync, readFileSync, statSync, symlinkSync, writeFileSync 
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { openExistingDatabase } from '@/database/open';
+import { backUp } from '@/database/backup/back-up';
+import { openDatabase, openExistingDatabase } from '@/database/open';
 import { useFaultKit } from '@/testing/fault-kit';
 import { answersOf, liveIn, storedRows } from '@/testing/lived-in-site';
 import { POSTGRES_URL } from '@/testing/scratch-database';
@@ -137,4 +139,17 @@ test('a later release converts an old backup, and this one refuses what that one
 
   fails('was made by a later release', ['restore', laterBackup], env);
   fails('was upgraded by a later release', ['serve'], env);
+});
+
+test('no line of a backup holds more than two posters, however small those before them are', async () => {
+  const database = await openDatabase({});
+  await database.db.execute(sql`
+    with owner as (insert into users (tag, created_at) values ('TEST', now()) returning id)
+    insert into posters (owner_id, image, thumbnail, created_at)
+    select id, repeat('x', case when n > 84 then 100000 else 10 end)::bytea, '', now() from owner, generate_series(1, 104) n`);
+  await backUp(database.db, join(folder, 'posters')).finally(database.close);
+  const batches = linesOf(join(folder, 'posters'))
+    .map((line) => JSON.parse(line))
+    .filter(({ table }) => table === 'posters');
+  expect(batches.map((batch) => batch.rows.length)).toEqual(Array(52).fill(2));
 });

@@ -1,25 +1,19 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { openDatabase } from '@/database/open';
 import { runUpkeep } from '@/server/upkeep';
 import { useFaultKit } from '@/testing/fault-kit';
-import { launch, runCommand } from '@/testing/server-process';
+import { launch, patching, runCommand } from '@/testing/server-process';
 import { eventually } from '@/testing/test-site';
 
 const kit = useFaultKit();
 // The tests follow one folder through its life, since creating a database takes seconds.
-const env = { DATA_DIR: kit.folder() };
+// Its path is longer than a socket's may be.
+const env = { DATA_DIR: join(kit.folder(), 'long'.repeat(30)) };
 const cluster = join(env.DATA_DIR, 'postgres');
-
-/** Node's arguments to run `code` in the server before it starts, with `fs` to patch. */
-const patching = (code) => [
-  '--import',
-  `data:text/javascript,${encodeURIComponent(
-    `import fs from 'node:fs'; import module from 'node:module'; ${code}; module.syncBuiltinESMExports();`,
-  )}`,
-];
 
 const dieWhileCreating = patching(`
   const { openSync } = fs;
@@ -49,7 +43,7 @@ test('a kill while the database is being created does not stop the next start', 
 
   server = await kit.serve(env, { nodeArgs: reportWalSyncs });
   expect(server.site.cities).toHaveProperty('Coimbra');
-  expect(readdirSync(env.DATA_DIR)).toEqual(['lock', 'postgres']);
+  expect(readdirSync(env.DATA_DIR)).toEqual(['control', 'lock', 'postgres']);
 });
 
 test('every acknowledged write has synced the log to the disk', async () => {
@@ -62,17 +56,37 @@ test('every acknowledged write has synced the log to the disk', async () => {
   }
 });
 
-test.each([['serve'], ['moderator', 'someone'], ['backup', 'file']])(
-  'a second process is refused: %s',
-  async (...args) => {
-    expect(runCommand(args, env)).toEqual({
-      status: 1,
-      stdout: '',
-      stderr: `DATA_DIR ${env.DATA_DIR} is open in another nightlife process. Stop that one first.\n`,
-    });
-    expect(await server.site.get('/health')).toEqual({ status: 'ok' });
-  },
-);
+test('a second server is refused', async () => {
+  expect(runCommand(['serve'], env)).toEqual({
+    status: 1,
+    stdout: '',
+    stderr: `DATA_DIR ${env.DATA_DIR} is open in another nightlife process. Stop that one first.\n`,
+  });
+  expect(await server.site.get('/health')).toEqual({ status: 'ok' });
+});
+
+test('moderator and backup work beside the server, through a socket that only the owner can open', async () => {
+  const person = await server.site.member();
+  expect(runCommand(['moderator', 'nobody'], env).stderr).toContain('No account is named');
+  expect(runCommand(['moderator', person.username], env).status).toBe(0);
+  expect((await person.get('/me')).role).toBe('moderator');
+
+  const [file, restored] = [join(kit.folder(), 'backup'), { DATA_DIR: kit.folder() }];
+  const backingUp = launch(['backup', file], { env });
+  while (backingUp.child.exitCode === null) {
+    await person.patch('/me', { displayName: 'Test Writer' });
+    await pause(250);
+  }
+  expect([await backingUp.exited, runCommand(['restore', file], restored).status]).toEqual([0, 0]);
+  expect(await (await kit.serve(restored)).as(person).get('/me')).toMatchObject({
+    role: 'moderator',
+    displayName: 'Test Writer',
+  });
+
+  const control = join(env.DATA_DIR, 'control');
+  await eventually(() => expect(readdirSync(control)).toEqual(['nightlife.sock']));
+  expect([control, join(control, 'nightlife.sock')].map((path) => statSync(path).mode & 0o777)).toEqual([0o700, 0o600]);
+}, 120_000);
 
 test('once the server has stopped, the moderator command works on its folder', async () => {
   const student = await server.site.member();

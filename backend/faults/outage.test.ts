@@ -80,8 +80,21 @@ describe.runIf(POSTGRES_URL)('a server that loses PostgreSQL', () => {
     await expectOneMessageFromPeer();
   });
 
-  test('SIGTERM during an outage ends it', async () => {
-    link.stop();
+  test('a database that hangs gives 503, more requests than the pool holds too, and then is used again', async () => {
+    link.freeze(true);
+    const calls = Array.from({ length: 10 }, () => [
+      student.send('GET', '/health'),
+      student.send('GET', '/me'),
+      student.send('POST', `/nights/${night.id}/going`),
+    ]);
+    expect(new Set((await Promise.all(calls.flat())).map(({ status }) => status))).toEqual(new Set([503]));
+    link.freeze(false);
+    expect((await student.go(night)).going).toBe(true);
+    await expectOneMessageFromPeer();
+  });
+
+  test('SIGTERM while the database hangs ends it', async () => {
+    link.freeze(true);
     expect((await student.send('GET', '/health')).status).toBe(503);
     expect(await server.stop()).toBe(0);
   });

@@ -13,7 +13,7 @@ test('the output holds no position, token or password, even of requests that fai
   // Makes real queries fail, with errors whose details quote the row.
   const database = await openDatabase(place);
   await database.db.execute(sql`alter table accounts add check (username <> 'doomed-account')`);
-  await database.db.execute(sql`alter table nights add check (title <> 'Doomed night')`);
+  await database.db.execute(sql`alter table night_facts add check (title <> 'Doomed night')`);
   await database.close();
 
   const { site, ...server } = await kit.serve({ DATABASE_URL: place.databaseUrl, DATA_DIR: place.dataDir });

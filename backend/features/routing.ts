@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Db } from '@/database/database';
 import type { EncodedJson } from '@/foundation/encoded-json';
 import type { EventBus } from '@/foundation/event-bus';
+import type { Monitor } from '@/foundation/monitor';
 import type { RateLimiter } from '@/foundation/rate-limits';
 import type { Settings } from '@/foundation/settings';
 
@@ -13,6 +14,7 @@ export interface Services {
   settings: Settings;
   events: EventBus;
   limit: RateLimiter;
+  monitor: Monitor;
   /** A keyed hash of the network address that a request came from. */
   addressOf: (request: FastifyRequest) => string;
 }

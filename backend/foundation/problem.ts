@@ -32,6 +32,8 @@ export class LimitReached extends Problem {
     code: 'too_fast' | 'paused' | 'daily_limit',
     message: string,
     readonly retryAfterSeconds: number,
+    /** Names the limit in the metrics and the log. */
+    readonly limitName: string,
     readonly limit?: ReachedLimit,
   ) {
     super(code, message);
@@ -41,6 +43,9 @@ export class LimitReached extends Problem {
     return { error: { ...super.body.error, limit: this.limit } };
   }
 }
+
+export const tooFast = (limitName: string, seconds: number) =>
+  new LimitReached('too_fast', `Too many requests. Try again in ${seconds} s.`, seconds, limitName);
 
 const FAULT_TEXT: Record<FieldFault, string> = {
   required: 'is required',
@@ -64,6 +69,7 @@ const FAULT_TEXT: Record<FieldFault, string> = {
   image_damaged: 'is a damaged image',
   image_too_many_bytes: 'must be at most 10 MB',
   image_too_many_pixels: 'must be at most 120 megapixels',
+  image_too_heavy: 'needs too much memory to decode; send it smaller, or neither progressive nor interlaced',
 };
 
 export function invalid(fields: FieldFaults, code: ProblemCode = 'invalid'): Problem {

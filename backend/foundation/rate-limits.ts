@@ -1,6 +1,6 @@
 import type { RateScope } from '@nightlife/contract';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { LimitReached } from './problem';
+import { tooFast } from './problem';
 
 const MINUTE = 60;
 const HOUR = 3600;
@@ -35,8 +35,7 @@ export function createRateLimiter(scale: number): RateLimiter {
     try {
       await limiters[scope].consume(who);
     } catch (refusal) {
-      const seconds = Math.ceil((refusal as { msBeforeNext: number }).msBeforeNext / 1000);
-      throw new LimitReached('too_fast', `Too many requests. Try again in ${seconds} s.`, seconds);
+      throw tooFast(scope, Math.ceil((refusal as { msBeforeNext: number }).msBeforeNext / 1000));
     }
   };
 }

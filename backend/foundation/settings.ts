@@ -7,11 +7,12 @@ const commaList = <Item extends z.ZodType<string, string>>(item: Item) =>
     .transform((text) => text.split(',').map((part) => part.trim()))
     .pipe(z.array(item));
 
+const port = z.coerce.number().int().min(1).max(65535);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 const origin = z.url({ protocol: /^https?$/, abort: true }).refine((url) => new URL(url).pathname === '/');
 
 const environment = z.object({
-  PORT: z.coerce.number().int().min(1).max(65535).default(8000).describe('a port from 1 to 65535'),
+  PORT: port.default(8000).describe('a port from 1 to 65535'),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()]).default('127.0.0.1').describe('an address or host name'),
   DATA_DIR: z.string().default('./.nightlife').describe('a folder for the embedded database'),
   DATABASE_URL: z
@@ -25,6 +26,7 @@ const environment = z.object({
     .describe('a comma-separated list of proxy addresses or ranges, or "loopback"'),
   DEV_APP_URLS: commaList(z.url()).default([]).describe('a comma-separated list of addresses of development builds'),
   MAPBOX_TOKEN: z.string().startsWith('pk.').optional().describe('a public Mapbox token, which starts with "pk."'),
+  METRICS_PORT: port.optional().describe('a port from 1 to 65535, for Prometheus metrics'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1).describe('a number above 0'),
 });
 
@@ -54,6 +56,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     trustProxy: data.TRUST_PROXY,
     devAppUrls: data.DEV_APP_URLS,
     mapboxToken: data.MAPBOX_TOKEN,
+    metricsPort: data.METRICS_PORT,
     rateLimitScale: data.RATE_LIMIT_SCALE,
   };
 }

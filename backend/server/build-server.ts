@@ -13,13 +13,16 @@ import { Board } from '@/features/today/board';
 import { answerWithProblem } from '@/foundation/errors';
 import { createEventBus } from '@/foundation/event-bus';
 import { startJob } from '@/foundation/jobs';
-import { notFound } from '@/foundation/problem';
+import { createMonitor, type Monitor } from '@/foundation/monitor';
+import { LimitReached, notFound } from '@/foundation/problem';
 import { createRateLimiter } from '@/foundation/rate-limits';
 import type { Settings } from '@/foundation/settings';
 import { registerApi } from './api';
 import { registerApiDocs } from './api-docs';
+import { createHttpServer } from './connections';
 import type { Context } from './context';
 import { convertData } from './conversions';
+import { measure } from './metrics';
 import { createSockets } from './sockets';
 import { runUpkeep, UPKEEP_EVERY_MS } from './upkeep';
 import { registerWebApp } from './web-app';
@@ -43,6 +46,7 @@ export async function buildServer({
 }: ServerParts) {
   const app = fastify({
     logger,
+    serverFactory: (handle) => createHttpServer(handle, (why) => monitor.limitHit(why)),
     // Request lines would hold positions.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (log) => log,
@@ -54,6 +58,7 @@ export async function buildServer({
   });
   const { db } = database;
   const { log } = app;
+  const monitor: Monitor = createMonitor(log);
   const limit = createRateLimiter(settings.rateLimitScale);
 
   await loadCatalogs(db);
@@ -61,20 +66,33 @@ export async function buildServer({
   const upkeep = startJob(log, 'upkeep', UPKEEP_EVERY_MS, () => runUpkeep(database));
   await upkeep.run();
   const board = await Board.load(db);
-  const io = createSockets(app.server, database, limit, log);
+  const io = createSockets(app.server, database, { limit, monitor, scale: settings.rateLimitScale, log });
   const events = createEventBus(io, Boolean(database.pool));
   events.onCountsChanged((nightIds) => board.expireCounts(nightIds));
-  const live = startLive({ io, db, events, limit, log });
+  const live = startLive({ io, db, events, limit, monitor, log });
   const alerts = startAlertDispatcher(db, pushSender, log);
-  const context: Context = { db, settings, events, limit, addressOf: await loadAddressHasher(db), board, alerts };
+  const context: Context = {
+    db,
+    settings,
+    events,
+    limit,
+    monitor,
+    addressOf: await loadAddressHasher(db),
+    board,
+    alerts,
+  };
 
   // Dropping the transport, unlike a disconnect, makes the apps reconnect by themselves.
   app.addHook('preClose', async () => void io.engine.close());
   app.addHook('onClose', async () => {
-    await Promise.all([upkeep.stop(), live.stop(), alerts.stop()]);
+    await Promise.all([upkeep.stop(), live.stop(), alerts.stop(), metrics?.close()]);
     await io.of('/').adapter.close();
   });
-  app.setErrorHandler(answerWithProblem);
+  const metrics = settings.metricsPort ? measure(app, monitor.registry, database, io) : undefined;
+  app.setErrorHandler((error, request, reply) => {
+    if (error instanceof LimitReached) monitor.limitHit(error.limitName);
+    answerWithProblem(error, request, reply);
+  });
   app.setNotFoundHandler((request, reply) => answerWithProblem(notFound('route'), request, reply));
 
   if (settings.devAppUrls.length > 0) {
@@ -91,5 +109,5 @@ export async function buildServer({
   await registerApiDocs(app);
   await app.register(async (api) => registerApi(api, context), { prefix: API_PREFIX });
   await app.register((scope) => registerWebApp(scope, settings));
-  return { app, context };
+  return { app, context, metrics };
 }

@@ -10,23 +10,26 @@ import { appointModerator } from '@/features/moderation/appoint';
 import { rootCause } from '@/foundation/failures';
 import { explainFailure, OperatorError } from '@/foundation/operator-error';
 import { readSettings, SETTING_DESCRIPTIONS, type Settings } from '@/foundation/settings';
+import { askServer, type Order } from './control';
 import { serve } from './serve';
 
-async function withDatabase(
-  open: (settings: Settings) => Promise<Database>,
-  work: (settings: Settings, database: Database) => Promise<void>,
-) {
+async function loadSettings(): Promise<Settings> {
   if (existsSync('.env')) await explainFailure('.env cannot be read', () => process.loadEnvFile());
-  const settings = readSettings(process.env);
-  const database = await open(settings);
+  return readSettings(process.env);
+}
+
+async function withDatabase<Result>(opening: Promise<Database>, work: (database: Database) => Promise<Result>) {
+  const database = await opening;
   try {
-    await work(settings, database);
+    return await work(database);
   } finally {
     await database.close();
   }
 }
 
-const inMemory = () => openDatabase({});
+/** On PostgreSQL a command needs no help from the servers. */
+const askRunningServer = ({ databaseUrl, dataDir }: Settings, order: Order) =>
+  databaseUrl ? undefined : askServer(dataDir, order);
 
 const HELP_ENDING = `
 Settings, from the environment or ./.env (.env.example has their defaults):
@@ -38,7 +41,7 @@ Examples:
   nightlife backup nightlife.backup
   DATABASE_URL=postgres://user:password@host/name nightlife restore nightlife.backup
 
-One process at a time opens a DATA_DIR: stop the server before moderator, backup or restore.`;
+moderator and backup work while the server runs. Stop it before restore.`;
 
 const program = new Command('nightlife')
   .description('The server of University Nightlife Guide.')
@@ -48,43 +51,49 @@ const program = new Command('nightlife')
 program
   .command('serve')
   .description('serve the API, the socket and the web app')
-  .action(() => withDatabase(openDatabase, serve));
+  .action(async () => {
+    const settings = await loadSettings();
+    await withDatabase(openDatabase(settings), (database) => serve(settings, database));
+  });
 
 program
   .command('demo')
   .description('serve sample nights from a throw-away database')
-  .action(() => withDatabase(inMemory, (settings, database) => serve(settings, database, fillDemo)));
+  .action(async () => {
+    const settings = await loadSettings();
+    await withDatabase(openDatabase({}), (database) => serve(settings, database, fillDemo));
+  });
 
 program
   .command('moderator <username>')
   .description('make an account a moderator')
-  .action((username: string) =>
-    withDatabase(openExistingDatabase, async (_settings, { db }) => {
-      if (!(await appointModerator(db, username)))
-        throw new OperatorError(`No account is named ${JSON.stringify(username)}.`);
-      console.log('That account is now a moderator.');
-    }),
-  );
+  .action(async (username: string) => {
+    const settings = await loadSettings();
+    const appointed =
+      (await askRunningServer(settings, { appoint: username }))?.appointed ??
+      (await withDatabase(openExistingDatabase(settings), ({ db }) => appointModerator(db, username)));
+    if (!appointed) throw new OperatorError(`No account is named ${JSON.stringify(username)}.`);
+    console.log('That account is now a moderator.');
+  });
 
 program
   .command('backup <file>')
   .description('write all the data, posters included, to a new file')
-  .action((file: string) =>
-    withDatabase(openExistingDatabase, async (settings, { db }) => {
-      await backUp(db, file);
-      console.log(`Backed up ${settingFor(settings)} to ${file}.`);
-    }),
-  );
+  .action(async (file: string) => {
+    const settings = await loadSettings();
+    const snapshot = (await askRunningServer(settings, { snapshot: true }))?.snapshot;
+    await withDatabase(openExistingDatabase(snapshot ? { dataDir: snapshot } : settings), ({ db }) => backUp(db, file));
+    console.log(`Backed up ${settingFor(settings)} to ${file}.`);
+  });
 
 program
   .command('restore <file>')
   .description('load a backup into an unused DATA_DIR or DATABASE_URL')
   .action(async (file: string) => {
     const backup = await checkBackupFile(file);
-    await withDatabase(openDatabase, async (settings, { db }) => {
-      await restore(db, backup, settingFor(settings));
-      console.log(`Restored ${file} into ${settingFor(settings)}.`);
-    });
+    const settings = await loadSettings();
+    await withDatabase(openDatabase(settings), ({ db }) => restore(db, backup, settingFor(settings)));
+    console.log(`Restored ${file} into ${settingFor(settings)}.`);
   });
 
 try {

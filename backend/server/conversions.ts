@@ -1,8 +1,7 @@
 import { foldText } from '@nightlife/contract/search-text';
 import { and, desc, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
-import { only, transact, type Db } from '@/database/database';
-import { lockNamed } from '@/database/locks';
+import { only, transactAlone, type Db } from '@/database/database';
 import { artists, cities, nights, siteState, universities, users } from '@/database/schema';
 import { mergeArtist } from '@/features/artists/merge';
 import { loadUniversityAliases } from '@/features/catalog/load-catalogs';
@@ -75,8 +74,7 @@ const CONVERSIONS = [
 
 /** Runs the conversions that the data has not been through, in one transaction. */
 export function convertData(db: Db): Promise<void> {
-  return transact(db, async (tx) => {
-    await lockNamed(tx, 'conversions');
+  return transactAlone(db, async (tx) => {
     const pending = CONVERSIONS.slice(only(await tx.select().from(siteState)).conversions);
     for (const convert of pending) await convert(tx);
     if (pending.length > 0) await tx.update(siteState).set({ conversions: CONVERSIONS.length });

@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
 const SWEEP_EVERY_MS = 100;
-const GRACE_MS = 20_000;
+const GRACE_MS = 15_000;
 
 /**
  * Call it before listening. The function that it returns closes the server once the requests in flight are answered.

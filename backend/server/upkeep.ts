@@ -1,4 +1,4 @@
-import type { Database } from '@/database/database';
+import { transactAlone, type Database } from '@/database/database';
 import { removeUnusedArtists } from '@/features/artists/lineup';
 import { forgetExpiredSignIns } from '@/features/auth/sessions';
 import { archiveMarks } from '@/features/going/archive';
@@ -10,8 +10,10 @@ export const UPKEEP_EVERY_MS = 15 * 60_000;
 
 export async function runUpkeep({ db, maintain }: Database) {
   await purgeDeletedAccounts(db);
-  await removeUnusedPosters(db);
-  await removeUnusedArtists(db);
+  await transactAlone(db, async (tx) => {
+    await removeUnusedPosters(tx);
+    await removeUnusedArtists(tx);
+  });
   await archiveMarks(db);
   await forgetExpiredSignIns(db);
   await forgetOldUsage(db);

@@ -8,6 +8,7 @@ export async function breakableLink(databaseUrl) {
   const listeners = new Set();
   const trap = { text: '', left: 0 };
   let listensSent = 0;
+  let frozen = false;
 
   const proxy = createServer((client) => {
     const database = connect(Number(target.port || 5432), target.hostname);
@@ -18,6 +19,7 @@ export async function breakableLink(databaseUrl) {
     for (const side of [client, database]) side.setNoDelay().on('error', cut).on('close', cut);
     connections.add(client);
     database.pipe(client);
+    if (frozen) client.pause();
     client.on('data', (bytes) => {
       if (bytes.includes('LISTEN ')) {
         listensSent++;
@@ -40,6 +42,11 @@ export async function breakableLink(databaseUrl) {
     trapsLeft: () => trap.left,
     /** Cuts the next `times` connections that send `text`, before the database gets it. */
     cutOn: (text, times) => Object.assign(trap, { text, left: times }),
+    /** Takes connections and answers nothing, as a stopped process does. */
+    freeze(on) {
+      frozen = on;
+      for (const client of connections) client[on ? 'pause' : 'resume']();
+    },
     /** Drops every connection and refuses new ones, as a stopped server does. */
     stop() {
       proxy.close();

@@ -85,3 +85,11 @@ export function runCommand(args, env = {}, program = BUILT_COMMAND) {
   removeFolder(folder);
   return { status, stdout, stderr };
 }
+
+/** Node's arguments to run `code` in the server before it starts, with `fs` to patch. */
+export const patching = (code) => [
+  '--import',
+  `data:text/javascript,${encodeURIComponent(
+    `import fs from 'node:fs'; import module from 'node:module'; ${code}; module.syncBuiltinESMExports();`,
+  )}`,
+];

@@ -37,7 +37,7 @@ export function useSite(environment = {}, { twoServers = false } = {}) {
     const server = await buildServer({
       settings: readSettings(environment),
       database,
-      pushSender: { send: (token, payload) => site.sendPush({ token, ...payload }) },
+      pushSender: { send: (token, payload, signal) => site.sendPush({ token, ...payload }, signal) },
       logger: { level: 'trace', stream: { write: (line) => site.logs.push(line) } },
     });
     servers.push({ ...server, database, url: await server.app.listen({ port: 0, host: '127.0.0.1' }) });

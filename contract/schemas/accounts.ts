@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { ALERT_CHANGES, ALERT_KINDS, LIMITS, OPTIONAL_ALERT_KINDS, ROLES, TIME_ZONES } from '../vocabulary';
+import {
+  ALERT_CHANGES,
+  ALERT_KINDS,
+  LANGUAGE_TAGS,
+  LIMITS,
+  OPTIONAL_ALERT_KINDS,
+  PUSH_PLATFORMS,
+  ROLES,
+  TIME_ZONES,
+} from '../vocabulary';
 import { calendarDate, id, line, person } from './common';
 
 export const username = z
@@ -68,6 +77,9 @@ export const profileChanges = z
     cityId: id.nullable(),
     locationEnabled: z.boolean(),
     pushToken: line({ min: 1, max: 512 }).nullable(),
+    /** These two go with `pushToken`. */
+    pushPlatform: z.enum(PUSH_PLATFORMS),
+    pushLanguage: z.enum(LANGUAGE_TAGS),
     alerts: z.partialRecord(z.enum(OPTIONAL_ALERT_KINDS), z.boolean()),
   })
   .partial();

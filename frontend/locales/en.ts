@@ -242,18 +242,6 @@ export const english = {
   },
   alerts: {
     empty: 'No alerts yet. Follow artists and add friends to get some.',
-    artist_nearby: '{{name}} plays near you',
-    friend_request: '{{name}} sent you a friend request',
-    friend_going: '{{name}} is going',
-    night_cancelled: 'Cancelled',
-    changed: {
-      time: 'It has a new time',
-      venue: 'It moved to {{venue}}',
-      both: 'It has a new time, and moved to {{venue}}',
-    },
-    limited: 'It is now only for other universities, so you are no longer going',
-    night_hidden: 'Hidden while moderators look at it',
-    night_restored: 'It is listed again',
     andLater_one: '{{date}} and {{count}} later date',
     andLater_other: '{{date}} and {{count}} later dates',
     new: 'New',
@@ -523,5 +511,6 @@ export const english = {
     taken: 'This is already in the catalog.',
     wrong_password: 'This password is wrong.',
     common_password: 'This password is too common. Try a few unrelated words.',
+    image_too_heavy: 'This picture takes too much memory to open. Save it smaller, or as an ordinary JPEG.',
   },
 };

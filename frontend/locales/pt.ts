@@ -246,14 +246,6 @@ export const portuguese: typeof english = {
   },
   alerts: {
     empty: 'Ainda sem alertas. Segue artistas e adiciona amigos para os receberes.',
-    artist_nearby: '{{name}} toca perto de ti',
-    friend_request: '{{name}} enviou-te um pedido de amizade',
-    friend_going: '{{name}} vai',
-    night_cancelled: 'Foi cancelada',
-    changed: { time: 'Mudou de hora', venue: 'Mudou de local: {{venue}}', both: 'Mudou de hora e de local: {{venue}}' },
-    limited: 'Passou a ser só para outras universidades, por isso já não vais',
-    night_hidden: 'Está oculta enquanto os moderadores a analisam',
-    night_restored: 'Voltou a estar visível',
     andLater_one: '{{date}} e mais {{count}} data',
     andLater_other: '{{date}} e mais {{count}} datas',
     new: 'Novo',
@@ -525,5 +517,7 @@ export const portuguese: typeof english = {
     taken: 'Isto já existe no catálogo.',
     wrong_password: 'Esta palavra-passe está errada.',
     common_password: 'Esta palavra-passe é demasiado comum. Experimenta juntar várias palavras.',
+    image_too_heavy:
+      'Esta imagem precisa de demasiada memória para abrir. Guarda-a mais pequena ou como um JPEG normal.',
   },
 };

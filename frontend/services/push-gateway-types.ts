@@ -1,6 +1,7 @@
 export interface OpenedPush {
   kind?: unknown;
   nightId?: unknown;
+  occurrenceDate?: unknown;
 }
 
 export interface PushGateway {

@@ -10,14 +10,6 @@ export function groupByNight(alerts: Alert[]): { id: string; alerts: Alert[] }[]
   return [...groups].map(([id, some]) => ({ id, alerts: some }));
 }
 
-/** Who did what. */
-export function alertText(t: TFunction, { kind, changes, person, artistName, venueName }: Alert): string {
-  const names = { name: person?.displayName ?? artistName, venue: venueName };
-  if (kind === 'night_changed')
-    return t(`alerts.changed.${changes.length > 1 ? 'both' : changes[0] === 'venue' ? 'venue' : 'time'}`, names);
-  return t(changes.includes('audience') ? 'alerts.limited' : `alerts.${kind}`, names);
-}
-
 export function alertDateText(t: TFunction, { localStart, timeZone, laterDates }: Alert): string | undefined {
   if (!localStart || !timeZone) return undefined;
   const date = startText(t, { localStart, timeZone });

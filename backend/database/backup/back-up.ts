@@ -4,8 +4,8 @@ import { rowsOf, type Db } from '../database';
 import { schemaVersionOf } from '../schema-version';
 import { FORMAT, writeBackupFile, type BackupLine } from './backup-file';
 
-const BATCH_CHARACTERS = 2_000_000;
-const MOST_ROWS_A_BATCH = 5000;
+// A row with bytes may be a poster of megabytes. No other row is more than a few kilobytes.
+const ROWS_A_BATCH = { withBytes: 2, plain: 2000 };
 
 /** Writes every row, as of one moment, to a new file. */
 export function backUp(db: Db, file: string): Promise<void> {
@@ -21,13 +21,15 @@ async function* linesOf(tx: Db): AsyncGenerator<BackupLine> {
   yield { format: FORMAT, schemaVersion: (await schemaVersionOf(tx))!, madeAt: new Date().toISOString() };
 
   // The database's own list and not this release's, since it may not have been migrated yet.
-  const tables = await rowsOf<{ name: string }>(
+  const tables = await rowsOf<{ name: string; hasBytes: boolean }>(
     tx,
-    sql`select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+    sql`select tablename as name, bool_or(atttypid = 'bytea'::regtype) as "hasBytes"
+      from pg_tables join pg_attribute on attrelid = format('%I.%I', schemaname, tablename)::regclass
+      where schemaname = 'public' group by 1 order by 1`,
   );
   let rowCount = 0;
-  for (const { name } of tables) {
-    for await (const rows of batchesOf(tx, name)) {
+  for (const { name, hasBytes } of tables) {
+    for await (const rows of batchesOf(tx, name, ROWS_A_BATCH[hasBytes ? 'withBytes' : 'plain'])) {
       rowCount += rows.length;
       yield { table: name, rows };
     }
@@ -41,17 +43,14 @@ async function* linesOf(tx: Db): AsyncGenerator<BackupLine> {
   yield { sequences: Object.fromEntries(sequences.map(({ name, value }) => [name, value])), rowCount };
 }
 
-// Each batch is sized from the one before, because a poster is thousands of times larger than a mark.
-async function* batchesOf(tx: Db, table: string): AsyncGenerator<unknown[]> {
+async function* batchesOf(tx: Db, table: string, size: number): AsyncGenerator<unknown[]> {
   await tx.execute(
     sql`declare backup cursor for select row_to_json(stored)::text as json from ${sql.identifier(table)} stored`,
   );
-  for (let size = 4; ;) {
+  for (;;) {
     const rows = await rowsOf<{ json: string }>(tx, sql.raw(`fetch ${size} from backup`));
     if (rows.length === 0) break;
     yield rows.map(({ json }): unknown => JSON.parse(json));
-    const characters = rows.reduce((sum, { json }) => sum + json.length, 0);
-    size = Math.min(MOST_ROWS_A_BATCH, 4 * size, Math.ceil((BATCH_CHARACTERS * rows.length) / characters));
   }
   await tx.execute(sql`close backup`);
 }

@@ -1,4 +1,4 @@
-import { ROLES, type Me } from '@nightlife/contract';
+import { LANGUAGE_TAGS, PUSH_PLATFORMS, ROLES, type Me } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { generatedId, instant, stamp, tsvector } from './columns';
@@ -65,6 +65,8 @@ export const sessions = pgTable(
     tokenHash: text().primaryKey(),
     userId: ownedByUser(),
     pushToken: text().unique(),
+    pushPlatform: text({ enum: PUSH_PLATFORMS }),
+    pushLanguage: text({ enum: LANGUAGE_TAGS }),
     lastUsedAt: stamp(),
   },
   (table) => [index().on(table.userId)],

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { notifications } from '@/database/schema';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { decodeCursor, pageOf } from '@/foundation/paging';
+import { updateAlerts } from './store';
 import { readAlerts } from './true-alerts';
 
 const serialCursor = z.tuple([z.int()]);
@@ -28,10 +29,15 @@ export function alertRoutes({ db }: Services) {
     },
 
     async readAlerts({ viewer }) {
-      await db
-        .update(notifications)
-        .set({ read: true })
+      const unread = await db
+        .select({ id: notifications.id })
+        .from(notifications)
         .where(and(eq(notifications.userId, viewer.id), eq(notifications.read, false)));
+      await updateAlerts(
+        db,
+        unread.map(({ id }) => id),
+        { read: true },
+      );
     },
   } satisfies SomeHandlers;
 }

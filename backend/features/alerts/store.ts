@@ -1,6 +1,6 @@
 import type { AlertKind } from '@nightlife/contract';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { union } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 import { isAnyOf, type Db } from '@/database/database';
 import { notifications } from '@/database/schema';
 import { DAY_MS } from '@/foundation/time';
@@ -70,6 +70,22 @@ export async function alertOfRequest(tx: Db, userId: string, actorId: string) {
     .delete(notifications)
     .where(and(earlier, lte(notifications.sentAt, new Date(Date.now() - BETWEEN_REQUEST_ALERTS_MS))));
   if ((await tx.$count(notifications, earlier)) === 0) await storeAlerts(tx, 'friend_request', [{ userId, actorId }]);
+}
+
+/** Outside a transaction. It never waits for one row while it holds another, so it cannot deadlock with an edit. */
+export async function updateAlerts(db: Db, ids: string[], values: Partial<Row>) {
+  const { id } = notifications;
+  const free = db.select({ id }).from(notifications).where(isAnyOf(id, ids)).for('no key update', { skipLocked: true });
+  const done = await db
+    .update(notifications)
+    .set(values)
+    .where(sql`${id} = any(array${free})`)
+    .returning({ id });
+  for (const held of difference(
+    ids,
+    done.map((row) => row.id),
+  ))
+    await db.update(notifications).set(values).where(eq(id, held));
 }
 
 /** For dates that are gone. If the night is made weekly again, their numbers are used anew. */

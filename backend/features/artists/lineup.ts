@@ -56,10 +56,13 @@ export async function resolveLineup(
 /** Makes the artists of a published night known to everyone. */
 export async function listArtistsOf(tx: Db, nightId: string) {
   const billed = tx.select({ id: nightArtists.artistId }).from(nightArtists).where(eq(nightArtists.nightId, nightId));
-  await tx
-    .update(artists)
-    .set({ listed: true })
-    .where(and(eq(artists.listed, false), inArray(artists.id, billed)));
+  const unlisted = tx
+    .select({ id: artists.id })
+    .from(artists)
+    .where(and(eq(artists.listed, false), inArray(artists.id, billed)))
+    .orderBy(artists.id)
+    .for('no key update');
+  await tx.update(artists).set({ listed: true }).where(inArray(artists.id, unlisted));
 }
 
 /** Takes the artists that a person added out of the catalog, unless a published night or someone else's follow holds them. */
@@ -74,14 +77,7 @@ export async function unlistArtistsBy(tx: Db, userId: string) {
 
 /** Removes the unlisted names that no draft or follow holds any more. */
 export async function removeUnusedArtists(db: Db) {
-  const unused = db
-    .select({ id: artists.id })
-    .from(artists)
-    .where(
-      sql`not artists.listed
-      and not exists (select from night_artists where artist_id = artists.id)
-      and not exists (select from artist_follows where artist_id = artists.id)`,
-    )
-    .for('update', { skipLocked: true });
-  await db.delete(artists).where(inArray(artists.id, unused));
+  await db.delete(artists).where(sql`not artists.listed
+    and not exists (select from night_artists where artist_id = artists.id)
+    and not exists (select from artist_follows where artist_id = artists.id)`);
 }

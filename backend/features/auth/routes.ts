@@ -30,7 +30,7 @@ const MISTAKE_STATUS: Record<FormMistake, number> = {
   busy: 429,
 };
 
-export function authRoutes({ db, settings, events, limit, addressOf }: Services) {
+export function authRoutes({ db, settings, events, limit, monitor, addressOf }: Services) {
   function beginPage(flow: SignInRequest, reply: FastifyReply): URL {
     const target = allowedRedirect(flow.redirect_uri, settings);
     if (!target) {
@@ -67,10 +67,12 @@ export function authRoutes({ db, settings, events, limit, addressOf }: Services)
     const target = beginPage(flow, reply);
     const admission = await admit(mode, call).catch((error: unknown) => {
       if (!(error instanceof LimitReached)) throw error;
+      monitor.limitHit(error.limitName);
       reply.header('retry-after', error.retryAfterSeconds);
       return 'busy' as const;
     });
     if (typeof admission === 'string') {
+      if (admission === 'paused') monitor.limitHit('lockout');
       reply.status(MISTAKE_STATUS[admission]);
       return formPage(mode, flow, { mistake: admission, username: body.username, recoveryCode: body.recoveryCode });
     }

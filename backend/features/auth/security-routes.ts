@@ -32,7 +32,12 @@ export function securityRoutes({ db, events }: Services) {
     });
     if (outcome === 'wrong') throw invalid({ password: 'wrong_password' });
     if (outcome === 'paused')
-      throw new LimitReached('paused', 'Too many wrong passwords. Try again in 15 minutes.', LOCKOUT_MS / 1000);
+      throw new LimitReached(
+        'paused',
+        'Too many wrong passwords. Try again in 15 minutes.',
+        LOCKOUT_MS / 1000,
+        'lockout',
+      );
   }
 
   return {

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
 import { blocks, friendships, users } from '@/database/schema';
-import { byName, holdPerson, personFields } from '@/features/people/circle';
+import { byName, requirePerson, personFields } from '@/features/people/circle';
 import { invalid } from '@/foundation/problem';
 import { lockPair } from './requests';
 
@@ -9,8 +9,8 @@ import { lockPair } from './requests';
 export async function block(db: Db, blockerId: string, blockedId: string): Promise<boolean> {
   if (blockerId === blockedId) throw invalid({ userId: 'invalid' });
   return transact(db, async (tx) => {
-    await holdPerson(tx, blockerId);
-    await holdPerson(tx, blockedId);
+    await requirePerson(tx, blockerId);
+    await requirePerson(tx, blockedId);
     const existing = await lockPair(tx, blockerId, blockedId);
     await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
     if (existing) await tx.delete(friendships).where(eq(friendships.id, existing.id));

@@ -4,7 +4,7 @@ import { only, transact, type Db } from '@/database/database';
 import { lockNamed } from '@/database/locks';
 import { friendships, users } from '@/database/schema';
 import { alertOfRequest } from '@/features/alerts/store';
-import { byName, friendsOf, holdPerson, isReachableBy, personFields } from '@/features/people/circle';
+import { byName, friendsOf, requirePerson, isReachableBy, personFields } from '@/features/people/circle';
 import { found, invalid, notFound, Problem } from '@/foundation/problem';
 
 const { requesterId, addresseeId, status, withdrawn } = friendships;
@@ -27,8 +27,8 @@ const change = (tx: Db, id: string, values: Partial<typeof friendships.$inferIns
 export async function requestFriendship(db: Db, senderId: string, targetId: string) {
   if (senderId === targetId) throw invalid({ userId: 'invalid' });
   return transact(db, async (tx) => {
-    await holdPerson(tx, senderId);
-    await holdPerson(tx, targetId);
+    await requirePerson(tx, senderId);
+    await requirePerson(tx, targetId);
     const existing = await lockPair(tx, senderId, targetId);
     // Someone who blocked the sender gets the same answer as someone who left.
     if ((await tx.$count(users, and(eq(users.id, targetId), isReachableBy(senderId)))) === 0) throw notFound('person');

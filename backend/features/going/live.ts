@@ -5,12 +5,13 @@ import type { Db } from '@/database/database';
 import { problemFor } from '@/foundation/errors';
 import type { EventBus, Sockets } from '@/foundation/event-bus';
 import { startJob } from '@/foundation/jobs';
-import { invalid } from '@/foundation/problem';
+import type { Monitor } from '@/foundation/monitor';
+import { invalid, LimitReached } from '@/foundation/problem';
 import type { RateLimiter } from '@/foundation/rate-limits';
 import { Watchers } from './watchers';
 
-// A change is sent at once, and those that follow within this time are sent together.
-const MERGE_MS = 400;
+const SEND_EVERY_MS = 400;
+const LEAST_REST_MS = 100;
 // Catches what another server announced while this one could not hear it.
 const RECHECK_EVERY_MS = 3000;
 const SESSION_CHECK_EVERY_MS = 60_000;
@@ -20,14 +21,17 @@ interface LiveParts {
   db: Db;
   events: EventBus;
   limit: RateLimiter;
+  monitor: Monitor;
   log: FastifyBaseLogger;
 }
 
 /** Sends the going counts that this server's sockets watch. */
-export function startLive({ io, db, events, limit, log }: LiveParts) {
+export function startLive({ io, db, events, limit, monitor, log }: LiveParts) {
   const watchers = new Watchers(io, db);
-  const sending = startJob(log, 'live counts', MERGE_MS, async () => {
-    if (await watchers.sendChanges()) await pause(MERGE_MS);
+  const sending = startJob(log, 'live counts', SEND_EVERY_MS, async () => {
+    // A change is sent at once. Those that follow are sent together after a rest, so sending takes at most half the time.
+    const began = performance.now();
+    if (await watchers.sendChanges()) await pause(Math.max(LEAST_REST_MS, performance.now() - began));
   });
   const jobs = [
     sending,
@@ -49,7 +53,10 @@ export function startLive({ io, db, events, limit, log }: LiveParts) {
         return { counts: await watchers.watch(socket, data.nightIds) };
       };
       void watch()
-        .catch((error) => problemFor(error).body)
+        .catch((error) => {
+          if (error instanceof LimitReached) monitor.limitHit(error.limitName);
+          return problemFor(error).body;
+        })
         .then((reply) => typeof acknowledge === 'function' && acknowledge(reply));
     });
   });

@@ -55,7 +55,7 @@ export function spenderFor(
     const liftsAt = lifts.toISOString();
     const message = `The limit is ${allowed} ${DAILY_LIMITS[name][1]} a day. It lifts at ${liftsAt}.`;
     const seconds = Math.ceil((lifts.getTime() - Date.now()) / 1000);
-    throw new LimitReached('daily_limit', message, seconds, { name, allowed, liftsAt });
+    throw new LimitReached('daily_limit', message, seconds, name, { name, allowed, liftsAt });
   }
 
   return async (tx, name, amount = 1) => {

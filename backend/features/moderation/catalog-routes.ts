@@ -1,8 +1,7 @@
 import { foldText } from '@nightlife/contract/search-text';
 import { arrayContains, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
-import { only, transact, type Db } from '@/database/database';
-import { lockNamed } from '@/database/locks';
+import { only, transactAlone, type Db } from '@/database/database';
 import { artists, cities, nightFacts, nights, universities } from '@/database/schema';
 import { mergeArtist, removeArtist } from '@/features/artists/merge';
 import { reassignCities } from '@/features/catalog/reassign-cities';
@@ -29,17 +28,14 @@ async function requireFreeShortName(tx: Db, shortName: string) {
   if (all.some((other) => foldText(other.shortName) === foldText(shortName))) throw taken('shortName');
 }
 
-const lockArtist = async (tx: Db, id: string) =>
-  found((await tx.select().from(artists).where(eq(artists.id, id)).for('update'))[0], 'artist');
+const findArtist = async (tx: Db, id: string) =>
+  found((await tx.select().from(artists).where(eq(artists.id, id)))[0], 'artist');
 
 export function catalogEditingRoutes({ db }: Services) {
   /** Runs one change of a catalog at a time, with the database's refusals put into the API's words. */
-  async function edit<Result>(catalog: 'cities' | 'universities' | 'artists', work: (tx: Db) => Promise<Result>) {
+  async function edit<Result>(work: (tx: Db) => Promise<Result>) {
     try {
-      return await transact(db, async (tx) => {
-        await lockNamed(tx, catalog);
-        return work(tx);
-      });
+      return await transactAlone(db, work);
     } catch (error) {
       if (isDuplicate(error)) throw taken('name');
       throw isBrokenReference(error) ? inUse() : error;
@@ -52,13 +48,13 @@ export function catalogEditingRoutes({ db }: Services) {
 
   return {
     createCity: ({ body }) =>
-      edit('cities', async (tx) => {
+      edit(async (tx) => {
         const city = only(await tx.insert(cities).values(cityRow(body)).returning());
         await reassignCities(tx);
         return city;
       }),
     updateCity: ({ params: { id }, body: { was, ...changes } }) =>
-      edit('cities', async (tx) => {
+      edit(async (tx) => {
         const before = found((await tx.select().from(cities).where(eq(cities.id, id)))[0], 'city');
         requireUnchanged(before, was, changes);
         const after = cityRow({ ...before, ...changes });
@@ -69,16 +65,16 @@ export function catalogEditingRoutes({ db }: Services) {
         if (after.lat !== before.lat || after.lng !== before.lng) await reassignCities(tx);
         return city;
       }),
-    deleteCity: ({ params }) => edit('cities', (tx) => remove(tx, cities, params.id)),
+    deleteCity: ({ params }) => edit((tx) => remove(tx, cities, params.id)),
 
     createUniversity: ({ body }) =>
-      edit('universities', async (tx) => {
+      edit(async (tx) => {
         await requireCatalogRows(tx, cities, 'cityId', [body.cityId]);
         await requireFreeShortName(tx, body.shortName);
         return only(await tx.insert(universities).values(withSearchName(body)).returning());
       }),
     updateUniversity: ({ params: { id }, body: { was, ...changes } }) =>
-      edit('universities', async (tx) => {
+      edit(async (tx) => {
         const before = found((await tx.select().from(universities).where(eq(universities.id, id)))[0], 'university');
         requireUnchanged(before, was, changes);
         const { cityId, shortName = before.shortName } = changes;
@@ -93,14 +89,14 @@ export function catalogEditingRoutes({ db }: Services) {
         );
       }),
     deleteUniversity: ({ params }) =>
-      edit('universities', async (tx) => {
+      edit(async (tx) => {
         await remove(tx, universities, params.id);
         // No foreign key reaches into a night's list of universities.
         if ((await tx.$count(nights, arrayContains(nights.universityIds, [params.id]))) > 0) throw inUse();
       }),
 
     createArtist: ({ viewer, body }) =>
-      edit('artists', async (tx) => {
+      edit(async (tx) => {
         const row = { ...artistRow(body.name), createdBy: viewer.id, listed: true };
         const [artist] = await tx
           .insert(artists)
@@ -112,21 +108,21 @@ export function catalogEditingRoutes({ db }: Services) {
         return artist;
       }),
     updateArtist: ({ params: { id }, body: { was, name } }) =>
-      edit('artists', async (tx) => {
-        requireUnchanged(await lockArtist(tx, id), was, { name });
+      edit(async (tx) => {
+        requireUnchanged(await findArtist(tx, id), was, { name });
         return only(await tx.update(artists).set(artistRow(name)).where(eq(artists.id, id)).returning());
       }),
     mergeArtist: ({ viewer, params: { id }, body: { intoId } }) =>
-      edit('artists', async (tx) => {
+      edit(async (tx) => {
         if (id === intoId) throw invalid({ intoId: 'invalid' });
-        const [merged, kept] = [await lockArtist(tx, id), await lockArtist(tx, intoId)];
+        const [merged, kept] = [await findArtist(tx, id), await findArtist(tx, intoId)];
         await mergeArtist(tx, id, intoId);
         if (merged.listed) await tx.update(artists).set({ listed: true }).where(eq(artists.id, intoId));
         await record(tx, viewer, 'merge_artist', { subject: `${merged.name} → ${kept.name}` });
       }),
     deleteArtist: ({ viewer, params: { id } }) =>
-      edit('artists', async (tx) => {
-        const { name } = await lockArtist(tx, id);
+      edit(async (tx) => {
+        const { name } = await findArtist(tx, id);
         await removeArtist(tx, id);
         await record(tx, viewer, 'remove_artist', { subject: name });
       }),

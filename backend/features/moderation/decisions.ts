@@ -7,7 +7,7 @@ import { lockNamed } from '@/database/locks';
 import { decisions, nights, reports, users } from '@/database/schema';
 import { lockNight, lockNights, type Night } from '@/features/nights/find-night';
 import { defaultOccurrence } from '@/features/nights/series';
-import { holdPerson } from '@/features/people/circle';
+import { requirePerson } from '@/features/people/circle';
 import type { Call, Viewer } from '@/features/routing';
 import { decodeCursor, pageOf } from '@/foundation/paging';
 import { changedMeanwhile, found, Problem } from '@/foundation/problem';
@@ -71,7 +71,7 @@ export const restoreNight = (db: Db, moderator: Viewer, id: string, seen?: strin
 
 export const dismissPersonReports = (db: Db, moderator: Viewer, userId: string, seen?: string[]) =>
   transact(db, async (tx) => {
-    const { displayName } = await holdPerson(tx, userId);
+    const { displayName } = await requirePerson(tx, userId);
     await lockNamed(tx, `reports of ${userId}`);
     if (await resolveReports(tx, eq(reports.userId, userId), seen, true))
       await record(tx, moderator, 'dismiss', { subject: displayName, userId });

@@ -1,13 +1,13 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { transact, type Db } from '@/database/database';
-import { lockUser } from '@/database/locks';
+import { lockActiveUser } from '@/database/locks';
 import { reports } from '@/database/schema';
 import { isNewAccount, takeHiding, type Spend } from '@/features/limits/daily-limits';
 import { lockNight, type Night } from '@/features/nights/find-night';
 import { canSee } from '@/features/nights/visibility';
-import { holdPerson } from '@/features/people/circle';
+import { requirePerson } from '@/features/people/circle';
 import type { Viewer } from '@/features/routing';
-import { invalid, notFound, suspended } from '@/foundation/problem';
+import { invalid, notFound } from '@/foundation/problem';
 import { changeHiding } from './hiding';
 
 export const REPORTS_THAT_HIDE = 3;
@@ -24,20 +24,23 @@ export const reportsAgainst = (tx: Db, nightId: string) =>
     .where(and(eq(reports.nightId, nightId), isOpen, isNotNull(reports.reporterId)));
 
 /** Hides a locked night that has enough reports. `scale` multiplies the daily limit for new accounts; without it there is none. */
-export async function hideIfReported(tx: Db, night: Night, scale?: number) {
+export async function hideIfReported(
+  tx: Db,
+  night: Night,
+  scale?: number,
+): Promise<'hidden' | 'over_limit' | undefined> {
   if (night.hiddenBy.some((cause) => cause !== 'suspension')) return;
   const counted = await reportsAgainst(tx, night.id);
   if (counted.length < REPORTS_THAT_HIDE) return;
   const needsNewAccounts = counted.filter(({ byNewAccount }) => !byNewAccount).length < REPORTS_THAT_HIDE;
   if (needsNewAccounts && night.approvedVersion === night.version) return;
-  if (needsNewAccounts && scale && !(await takeHiding(tx, scale))) return;
+  if (needsNewAccounts && scale && !(await takeHiding(tx, scale))) return 'over_limit';
   await changeHiding(tx, night, { add: ['reports'] });
+  return 'hidden';
 }
 
 async function lockReporter(tx: Db, { id }: Viewer) {
-  const reporter = await lockUser(tx, id);
-  if (reporter.suspended) throw suspended();
-  return { reporterId: id, byNewAccount: isNewAccount(reporter) };
+  return { reporterId: id, byNewAccount: isNewAccount(await lockActiveUser(tx, id)) };
 }
 
 async function storeReport(tx: Db, report: typeof reports.$inferInsert, spend: Spend) {
@@ -59,14 +62,13 @@ export const reportNight = (db: Db, { viewer, id, reason, spend }: NewReport, sc
     const night = await lockNight(tx, viewer, id);
     if (!canSee(viewer, night)) throw notFound('night');
     const outcome = await storeReport(tx, { ...author, nightId: id, reason }, spend);
-    if (!outcome.repeated) await hideIfReported(tx, night, scale);
-    return outcome;
+    return { ...outcome, effect: outcome.repeated ? undefined : await hideIfReported(tx, night, scale) };
   });
 
 export const reportPerson = (db: Db, { viewer, id, reason, spend }: NewReport) =>
   transact(db, async (tx) => {
     if (id === viewer.id) throw invalid({ id: 'invalid' });
     const author = await lockReporter(tx, viewer);
-    await holdPerson(tx, id);
+    await requirePerson(tx, id);
     return storeReport(tx, { ...author, userId: id, reason }, spend);
   });

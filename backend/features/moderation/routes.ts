@@ -7,7 +7,7 @@ import { reportNight, reportPerson } from './reports';
 import { lift, listSuspensions, suspend } from './suspensions';
 
 export function moderationRoutes(services: Services & { alerts: AlertDispatcher }) {
-  const { db, alerts, settings } = services;
+  const { db, alerts, monitor, settings } = services;
   const reportIn = (call: Call<'reportNight' | 'reportPerson'>) => ({
     viewer: call.viewer,
     ...call.params,
@@ -21,7 +21,12 @@ export function moderationRoutes(services: Services & { alerts: AlertDispatcher 
       pushing(decide(db, viewer, params.id, body?.reportIds));
 
   return {
-    reportNight: (call) => pushing(reportNight(db, reportIn(call), settings.rateLimitScale)),
+    async reportNight(call) {
+      const { repeated, effect } = await pushing(reportNight(db, reportIn(call), settings.rateLimitScale));
+      if (effect === 'hidden') monitor.hiddenByReports();
+      if (effect === 'over_limit') monitor.limitHit('hidings by new accounts');
+      return { repeated };
+    },
     reportPerson: (call) => reportPerson(db, reportIn(call)),
     listReports: ({ query }) => listReports(db, query),
     listQueue: ({ query }) => listQueue(db, query),

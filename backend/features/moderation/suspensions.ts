@@ -1,11 +1,11 @@
 import { id as idRule, type SuspensionTarget } from '@nightlife/contract';
 import { and, desc, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { transact, type Db } from '@/database/database';
+import { transactAlone, type Db } from '@/database/database';
 import { nights, reports, suspensions, users } from '@/database/schema';
 import { unlistArtistsBy } from '@/features/artists/lineup';
 import { lockNights } from '@/features/nights/find-night';
-import { isPresent, personFields } from '@/features/people/circle';
+import { personFields, requirePerson } from '@/features/people/circle';
 import type { Call, Viewer } from '@/features/routing';
 import { cursorInstant, decodeCursor, pageOf } from '@/foundation/paging';
 import { found, Problem } from '@/foundation/problem';
@@ -22,15 +22,6 @@ async function findTarget(tx: Db, { userId, nightId, reportId }: SuspensionTarge
     );
   const { reporterId, reason } = found((await tx.select().from(reports).where(eq(reports.id, reportId!)))[0], 'report');
   return { userId: found(reporterId ?? undefined, 'person'), reportId, reason };
-}
-
-async function lockPerson(tx: Db, userId: string) {
-  const [person] = await tx
-    .select()
-    .from(users)
-    .where(and(eq(users.id, userId), isPresent))
-    .for('no key update');
-  return found(person, 'person');
 }
 
 /** A person's own nights that a suspension concerns, and those of others that they have an open report of. */
@@ -62,9 +53,9 @@ const aboutPerson = ({ id, displayName }: typeof users.$inferSelect, reportId?: 
   reportId ? {} : { userId: id, subject: displayName };
 
 export const suspend = (db: Db, moderator: Viewer, asked: SuspensionTarget) =>
-  transact(db, async (tx) => {
+  transactAlone(db, async (tx) => {
     const target = await findTarget(tx, asked);
-    const person = await lockPerson(tx, target.userId);
+    const person = await requirePerson(tx, target.userId);
     if (person.role === 'moderator') throw new Problem('not_allowed', 'A moderator cannot be suspended.');
     const standing = await tx.select().from(suspensions).where(eq(suspensions.userId, person.id));
     const same = standing.find(({ reportId }) => reportId === (asked.reportId ?? null));
@@ -97,9 +88,9 @@ async function takeEffect(tx: Db, userId: string): Promise<string[]> {
 }
 
 export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
-  transact(db, async (tx) => {
+  transactAlone(db, async (tx) => {
     const thisOne = eq(suspensions.id, id);
-    const person = await lockPerson(
+    const person = await requirePerson(
       tx,
       found((await tx.select().from(suspensions).where(thisOne))[0], 'suspension').userId,
     );

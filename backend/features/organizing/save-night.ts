@@ -2,7 +2,7 @@ import { missingToPublish, type DateChanges, type NewNight, type NightChanges } 
 import { and, eq } from 'drizzle-orm';
 import { pickBy, uniq } from 'es-toolkit';
 import { only, transact, type Db } from '@/database/database';
-import { lockUser, shareNamed } from '@/database/locks';
+import { lockActiveUser } from '@/database/locks';
 import { nights, universities } from '@/database/schema';
 import { announceArtists } from '@/features/alerts/artist-alerts';
 import { listArtistsOf } from '@/features/artists/lineup';
@@ -22,7 +22,7 @@ import {
 } from '@/features/nights/series';
 import { writeSeries } from '@/features/nights/series-store';
 import type { Viewer } from '@/features/routing';
-import { invalid, notFound, Problem, suspended } from '@/foundation/problem';
+import { invalid, notFound, Problem } from '@/foundation/problem';
 import { cancelNight } from './cancel';
 import { cancelDate, editDate, editDraft, editSeries } from './edit-series';
 import { NO_POINT, readEdit } from './read-edit';
@@ -31,13 +31,6 @@ import { NO_POINT, readEdit } from './read-edit';
 export interface Saved {
   night: Night;
   sequence?: number;
-}
-
-async function lockOrganizer(tx: Db, organizerId: string) {
-  // Keeps a change of the cities from missing a night that is being saved.
-  await shareNamed(tx, 'cities');
-  // The gate checked this too, but a suspension may have come since.
-  if ((await lockUser(tx, organizerId)).suspended) throw suspended();
 }
 
 /** `now` lets sample data hold nights that were published before they began. */
@@ -49,7 +42,7 @@ export function createNight(
   now = Date.now(),
 ): Promise<Saved> {
   return transact(db, async (tx) => {
-    await lockOrganizer(tx, organizerId);
+    await lockActiveUser(tx, organizerId);
     const [retried] = requestKey
       ? await lockNights(tx, and(eq(nights.organizerId, organizerId), eq(nights.requestKey, requestKey)))
       : [];
@@ -92,7 +85,7 @@ function withOwnNight<Result>(
   work: (tx: Db, night: Night) => Promise<Result>,
 ) {
   return transact(db, async (tx) => {
-    await lockOrganizer(tx, viewer.id);
+    await lockActiveUser(tx, viewer.id);
     const night = requireOrganizer(viewer, await lockNight(tx, viewer, id));
     if (version !== undefined && version !== night.version)
       throw new Problem('night_edited', 'This night was edited since that version.');

@@ -49,12 +49,10 @@ export const isPresent = sql<boolean>`(${isOnboarded} and ${users.deletionReques
 export const isReachableBy = (viewerId: string) =>
   sql<boolean>`(${isPresent} and not ${users.suspended} and not ${blockBetween(viewerId, users.id)})`;
 
-/** Keeps the account from being deleted until the transaction ends. */
-export async function holdPerson(tx: Db, userId: string) {
+export async function requirePerson(tx: Db, userId: string) {
   const [person] = await tx
     .select()
     .from(users)
-    .where(and(eq(users.id, userId), isPresent))
-    .for('share');
+    .where(and(eq(users.id, userId), isPresent));
   return found(person, 'person');
 }

@@ -56,8 +56,8 @@ async function paddedTo(size) {
   return Buffer.concat([jpeg, Buffer.alloc(size - jpeg.length)]);
 }
 
-async function claimingPixels(side) {
-  const png = await canvas(8, 8).png().toBuffer();
+async function claimingPixels(side, progressive = false) {
+  const png = await canvas(8, 8).png({ progressive }).toBuffer();
   for (const offset of [16, 20]) png.writeUInt32BE(side, offset);
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
@@ -67,6 +67,8 @@ test.each([
   ['exactly 10 MB', () => paddedTo(10 * 1024 * 1024), 200, undefined],
   ['a byte more', () => paddedTo(10 * 1024 * 1024 + 1), 413, 'image_too_many_bytes'],
   ['121 megapixels', () => claimingPixels(11_000), 413, 'image_too_many_pixels'],
+  ['100 interlaced megapixels', () => claimingPixels(10_000, true), 413, 'image_too_heavy'],
+  ['a 108-megapixel photo', () => canvas(12_000, 9000).jpeg().toBuffer(), 200, undefined],
   ['HEIC', () => Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 415, 'image_heic'],
   [
     'SVG',

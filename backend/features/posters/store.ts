@@ -1,15 +1,14 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { only, transact, type Db } from '@/database/database';
 import { posters } from '@/database/schema';
 import type { Spend } from '@/features/limits/daily-limits';
 import { invalid } from '@/foundation/problem';
 import { DAY_MS } from '@/foundation/time';
-import { prepareImage } from './prepare-image';
+import type { PosterImages } from './prepare-image';
 import { posterIdIn, posterUrl } from './urls';
 
 /** Returns the poster's address. */
-export async function storePoster(db: Db, ownerId: string, upload: Buffer, spend: Spend): Promise<string> {
-  const images = await prepareImage(upload);
+export async function storePoster(db: Db, ownerId: string, images: PosterImages, spend: Spend): Promise<string> {
   const { id } = await transact(db, async (tx) => {
     await spend(tx, 'posters');
     return only(
@@ -37,10 +36,13 @@ export async function requireOwnPoster(tx: Db, ownerId: string, url: string): Pr
 
 export async function restrictPostersOf(tx: Db, nightId: string) {
   const used = sql`${posters.id} in (select poster_id from night_facts where night_id = ${nightId})`;
-  await tx
-    .update(posters)
-    .set({ restricted: true })
-    .where(and(used, eq(posters.restricted, false)));
+  const open = tx
+    .select({ id: posters.id })
+    .from(posters)
+    .where(and(used, eq(posters.restricted, false)))
+    .orderBy(posters.id)
+    .for('no key update');
+  await tx.update(posters).set({ restricted: true }).where(inArray(posters.id, open));
 }
 
 export const isServed = (key: string | undefined) => sql`(not ${posters.restricted} or exists (

@@ -28,9 +28,16 @@ function comesAfter(remoteness: number, { start, nightId }: Rankable, key: RankK
 const knownDirections = new WeakMap<readonly Rankable[], Float64Array>();
 
 function directionsOf(items: readonly Rankable[]): Float64Array {
-  if (!knownDirections.has(items))
-    knownDirections.set(items, new Float64Array(items.flatMap(({ direction: { x, y, z } }) => [x, y, z])));
-  return knownDirections.get(items)!;
+  let directions = knownDirections.get(items);
+  if (directions) return directions;
+  knownDirections.set(items, (directions = new Float64Array(3 * items.length)));
+  let at = 0;
+  for (const { direction } of items) {
+    directions[at++] = direction.x;
+    directions[at++] = direction.y;
+    directions[at++] = direction.z;
+  }
+  return directions;
 }
 
 const nearest = new FlatQueue<number>();

@@ -1,5 +1,5 @@
 import { eq, isNotNull, or } from 'drizzle-orm';
-import { transact, type Db } from '@/database/database';
+import { transactAlone, type Db } from '@/database/database';
 import { lockUser } from '@/database/locks';
 import {
   accounts,
@@ -27,7 +27,7 @@ import { friendsOf } from '@/features/people/circle';
 
 /** Takes a person out of everything that others see, and cancels their nights. The purge removes the rest. */
 export function closeAccount(db: Db, userId: string) {
-  return transact(db, async (tx) => {
+  return transactAlone(db, async (tx) => {
     const user = await lockUser(tx, userId);
     const friends = await friendsOf(tx, userId);
     const organized = await lockNights(tx, eq(nights.organizerId, userId));
@@ -55,7 +55,7 @@ export function closeAccount(db: Db, userId: string) {
 
 export async function purgeDeletedAccounts(db: Db) {
   const closed = await db.select({ id: users.id }).from(users).where(isNotNull(users.deletionRequestedAt));
-  for (const { id } of closed) await transact(db, (tx) => purge(tx, id));
+  for (const { id } of closed) await transactAlone(db, (tx) => purge(tx, id));
 }
 
 async function purge(tx: Db, userId: string) {

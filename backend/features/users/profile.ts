@@ -30,7 +30,7 @@ export async function readProfile(db: Db, userId: string): Promise<Me> {
 export function changeProfile(
   db: Db,
   viewer: Pick<Viewer, 'id' | 'sessionHash'>,
-  { pushToken, alerts, ...changes }: ProfileChanges,
+  { pushToken, pushPlatform, pushLanguage, alerts, ...changes }: ProfileChanges,
   spend: Spend,
 ) {
   return transact(db, async (tx) => {
@@ -61,7 +61,7 @@ export function changeProfile(
         searchWords: displayName && searchWordsFor(displayName, user.tag),
       })
       .where(eq(users.id, user.id));
-    if (pushToken !== undefined) await claimPushToken(tx, viewer, pushToken);
+    if (pushToken !== undefined) await claimPushToken(tx, viewer, { pushToken, pushPlatform, pushLanguage });
     return changesUniversity ? moveMarks(tx, user, universityId) : [];
   });
 }

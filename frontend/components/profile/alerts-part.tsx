@@ -1,4 +1,5 @@
 import type { Alert, AlertKind } from '@nightlife/contract';
+import { alertSentence } from '@nightlife/contract/alert-sentence';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +9,12 @@ import type { IconName } from '@/components/ui/icon';
 import { PagedList } from '@/components/ui/paged-list';
 import { Panel, Row } from '@/components/ui/rows';
 import { Notice } from '@/components/ui/states';
+import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useOpenAlert } from '@/hooks/use-pushes';
 import { useOffline } from '@/hooks/use-store';
 import { accountApi } from '@/services/api/account';
-import { alertDateText, alertText, groupByNight } from '@/utils/alert-text';
+import { alertDateText, groupByNight } from '@/utils/alert-text';
 import { ageText } from '@/utils/night-text';
 
 const ICONS: Record<AlertKind, IconName> = {
@@ -41,12 +43,13 @@ function useReading(alerts: Alert[]): string[] {
 function AlertRow({ alert, isNew }: { alert: Alert; isNew: boolean }) {
   const { t } = useTranslation();
   const openAlert = useOpenAlert();
+  const language = useLanguage();
   const age = ageText(t, Date.parse(alert.sentAt), useNow());
   const opens = alert.kind !== 'night_cancelled' && alert.kind !== 'night_hidden';
   return (
     <Row
       icon={alert.changes.includes('venue') ? 'location' : ICONS[alert.kind]}
-      title={alertText(t, alert)}
+      title={alertSentence(language, alert)}
       detail={[alertDateText(t, alert), alert.kind !== 'night_changed' && alert.venueName, age]
         .filter(Boolean)
         .join(' · ')}

@@ -31,7 +31,7 @@ export interface Refusal {
 export type Answer<R extends Route> = Uncounted<Output<R>>;
 
 const TIMEOUT_MS = 10_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 const tokenIn = (state: unknown) => (state as { session: { token?: string } }).session.token;
 
