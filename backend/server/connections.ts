@@ -23,6 +23,8 @@ export function createHttpServer(handle: RequestListener, onDropped: (limit: str
     }
     unanswered.set(socket, count);
     response.on('finish', () => unanswered.set(socket, unanswered.get(socket)! - 1));
+    // Silence is no fault of a client that waits for its answer.
+    response.on('timeout', () => (!request.complete || response.headersSent) && socket.destroy());
     handle(request, response);
   }).setTimeout(SILENT_MS);
 }

@@ -1,8 +1,8 @@
 import type { AlertKind } from '@nightlife/contract';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
-import { difference, union } from 'es-toolkit';
+import { difference, union, uniq } from 'es-toolkit';
 import { isAnyOf, type Db } from '@/database/database';
-import { notifications } from '@/database/schema';
+import { notifications, occurrences } from '@/database/schema';
 import { DAY_MS } from '@/foundation/time';
 
 // Alerts are stored in the transaction of their cause.
@@ -38,22 +38,21 @@ export async function storeAlerts(tx: Db, kind: AlertKind, alerts: NewAlert[]) {
 export async function replaceAlerts(
   tx: Db,
   kind: AlertKind,
-  nightId: string,
-  alerts: (NewAlert & { sequence: number })[],
+  alerts: (NewAlert & { nightId: string; sequence: number })[],
 ) {
-  const { userId, sequence, changes, pushedAt } = notifications;
-  const samePlace = sql`(${userId}, ${sequence}) in (select * from unnest(
-    ${sql.param(alerts.map((alert) => alert.userId))}::uuid[], ${sql.param(alerts.map((alert) => alert.sequence))}::int[]))`;
+  const { userId, nightId, sequence, changes, pushedAt } = notifications;
+  const samePlace = sql`(${userId}, ${nightId}, ${sequence}) in (select * from json_to_recordset(${JSON.stringify(alerts)}::text::json)
+    as alert ("userId" uuid, "nightId" uuid, sequence int))`;
   const replaced = await tx
     .delete(notifications)
-    .where(and(eq(notifications.nightId, nightId), eq(notifications.kind, kind), samePlace))
-    .returning({ userId, changes, pushedAt });
-  const before = new Map(replaced.map((alert) => [alert.userId, alert]));
+    .where(and(isAnyOf(nightId, uniq(alerts.map((alert) => alert.nightId))), eq(notifications.kind, kind), samePlace))
+    .returning({ userId, nightId, changes, pushedAt });
+  const before = new Map(replaced.map((alert) => [alert.nightId + alert.userId, alert]));
   await storeAlerts(
     tx,
     kind,
     alerts.map((alert) => {
-      const earlier = before.get(alert.userId);
+      const earlier = before.get(alert.nightId + alert.userId);
       return { ...alert, pushedAt: earlier?.pushedAt, changes: union(earlier?.changes ?? [], alert.changes ?? []) };
     }),
   );
@@ -89,14 +88,13 @@ export async function updateAlerts(db: Db, ids: string[], values: Partial<Row>) 
 }
 
 /** For dates that are gone. If the night is made weekly again, their numbers are used anew. */
-export async function forgetAlertsOf(tx: Db, nightId: string, sequences: number[]) {
+export async function forgetAlertsOf(tx: Db, occurrenceIds: number[]) {
+  const { kind, nightId, sequence } = notifications;
+  const dates = tx
+    .select({ nightId: occurrences.nightId, sequence: occurrences.sequence })
+    .from(occurrences)
+    .where(isAnyOf(occurrences.id, occurrenceIds));
   await tx
     .delete(notifications)
-    .where(
-      and(
-        eq(notifications.nightId, nightId),
-        isAnyOf(notifications.sequence, sequences),
-        inArray(notifications.kind, ['night_changed', 'friend_going']),
-      ),
-    );
+    .where(and(sql`(${nightId}, ${sequence}) in ${dates}`, inArray(kind, ['night_changed', 'friend_going'])));
 }

@@ -53,9 +53,12 @@ export async function resolveLineup(
   return uniqBy(billed, ({ id }) => id);
 }
 
-/** Makes the artists of a published night known to everyone. */
-export async function listArtistsOf(tx: Db, nightId: string) {
-  const billed = tx.select({ id: nightArtists.artistId }).from(nightArtists).where(eq(nightArtists.nightId, nightId));
+/** Makes the artists of published nights known to everyone. */
+export async function listArtistsOf(tx: Db, nightIds: string[]) {
+  const billed = tx
+    .select({ id: nightArtists.artistId })
+    .from(nightArtists)
+    .where(isAnyOf(nightArtists.nightId, nightIds));
   const unlisted = tx
     .select({ id: artists.id })
     .from(artists)

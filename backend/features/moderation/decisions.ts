@@ -52,7 +52,7 @@ export const hideNight = (db: Db, moderator: Viewer, id: string, seen?: string[]
   transact(db, async (tx) => {
     const night = found((await lockNights(tx, wasPublished(id)))[0], 'night');
     if (!(await resolveReports(tx, eq(reports.nightId, id), seen, night.hiddenBy.includes('moderator')))) return;
-    await changeHiding(tx, night, { add: ['moderator'], remove: ['reports'] });
+    await changeHiding(tx, [night], { add: ['moderator'], remove: ['reports'] });
     await record(tx, moderator, 'hide', aboutNight(night));
   });
 
@@ -64,7 +64,7 @@ export const restoreNight = (db: Db, moderator: Viewer, id: string, seen?: strin
       throw new Problem('organizer_suspended', 'Its organizer is suspended. Lift the suspension first.');
     const listed = night.status === 'published';
     if (!(await resolveReports(tx, eq(reports.nightId, id), seen, listed))) return;
-    await changeHiding(tx, night, { remove: ['moderator', 'reports'] });
+    await changeHiding(tx, [night], { remove: ['moderator', 'reports'] });
     await tx.update(nights).set({ approvedVersion: night.version }).where(eq(nights.id, id));
     await record(tx, moderator, listed ? 'dismiss' : 'restore', aboutNight(night));
   });

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { HidingCause } from '@nightlife/contract';
-import { eq } from 'drizzle-orm';
-import { difference, union } from 'es-toolkit';
-import type { Db } from '@/database/database';
+import { sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { difference, groupBy, union, uniqBy } from 'es-toolkit';
+import { isAnyOf, type Db } from '@/database/database';
 import { nights } from '@/database/schema';
 import { replaceAlerts } from '@/features/alerts/store';
 import { listArtistsOf } from '@/features/artists/lineup';
@@ -11,29 +11,52 @@ import type { Night } from '@/features/nights/find-night';
 import { defaultOccurrence } from '@/features/nights/series';
 import { restrictPostersOf } from '@/features/posters/store';
 
-/** Changes why a locked night is hidden. If that hides or restores it, its organizer and attendees are told. */
+async function tell(tx: Db, kind: 'night_hidden' | 'night_restored', changed: Night[]) {
+  const organizers = changed.map(({ id, organizerId, series }) => ({
+    userId: organizerId,
+    nightId: id,
+    sequence: defaultOccurrence(series, Date.now()).sequence,
+  }));
+  const alerts = [...organizers, ...(await attendeeAlerts(tx, changed))];
+  await replaceAlerts(
+    tx,
+    kind,
+    uniqBy(alerts, ({ nightId, userId }) => nightId + userId),
+  );
+}
+
+const idsOf = (some: Night[]) => some.map(({ id }) => id);
+const update = (tx: Db, some: Night[], values: PgUpdateSetSource<typeof nights>) =>
+  tx
+    .update(nights)
+    .set(values)
+    .where(isAnyOf(nights.id, idsOf(some)));
+
+async function hide(tx: Db, listed: Night[]) {
+  await update(tx, listed, { status: 'hidden', hiddenAt: new Date(), posterKey: sql`gen_random_uuid()` });
+  await tell(tx, 'night_hidden', listed);
+  await restrictPostersOf(tx, idsOf(listed));
+}
+
+async function restore(tx: Db, hidden: Night[]) {
+  await update(tx, hidden, { status: 'published', hiddenAt: null, posterKey: null });
+  await tell(tx, 'night_restored', hidden);
+  // What their organizers changed while they were hidden.
+  await tellOfChanges(tx, hidden);
+  await listArtistsOf(tx, idsOf(hidden));
+}
+
+/** Changes why locked nights are hidden. Where that hides or restores one, its organizer and attendees are told. */
 export async function changeHiding(
   tx: Db,
-  night: Night,
+  changed: Night[],
   { add = [], remove = [] }: Partial<Record<'add' | 'remove', HidingCause[]>>,
 ) {
-  const hiddenBy = union(difference(night.hiddenBy, remove), add);
-  const hidden = hiddenBy.length > 0;
-  const status = hidden ? 'hidden' : 'published';
-  const flips = status !== night.status;
-  const marks = { hiddenAt: hidden ? new Date() : null, posterKey: hidden ? randomUUID() : null };
-  await tx
-    .update(nights)
-    .set({ hiddenBy, status, ...(flips && marks) })
-    .where(eq(nights.id, night.id));
-  if (!flips) return;
-
-  const { sequence } = defaultOccurrence(night.series, Date.now());
-  const attendees = (await attendeeAlerts(tx, night)).filter(({ userId }) => userId !== night.organizerId);
-  const alerts = [...attendees, { userId: night.organizerId, nightId: night.id, sequence }];
-  await replaceAlerts(tx, hidden ? 'night_hidden' : 'night_restored', night.id, alerts);
-  if (hidden) return restrictPostersOf(tx, night.id);
-  // What its organizer changed while it was hidden.
-  await tellOfChanges(tx, night);
-  await listArtistsOf(tx, night.id);
+  for (const alike of Object.values(groupBy(changed, ({ status, hiddenBy }) => `${status} ${hiddenBy}`))) {
+    const { status, hiddenBy: before } = alike[0]!;
+    const hiddenBy = union(difference(before, remove), add);
+    await update(tx, alike, { hiddenBy });
+    if (hiddenBy.length > 0 && status === 'published') await hide(tx, alike);
+    if (hiddenBy.length === 0 && status === 'hidden') await restore(tx, alike);
+  }
 }

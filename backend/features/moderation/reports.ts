@@ -35,7 +35,7 @@ export async function hideIfReported(
   const needsNewAccounts = counted.filter(({ byNewAccount }) => !byNewAccount).length < REPORTS_THAT_HIDE;
   if (needsNewAccounts && night.approvedVersion === night.version) return;
   if (needsNewAccounts && scale && !(await takeHiding(tx, scale))) return 'over_limit';
-  await changeHiding(tx, night, { add: ['reports'] });
+  await changeHiding(tx, [night], { add: ['reports'] });
   return 'hidden';
 }
 

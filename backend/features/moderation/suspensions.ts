@@ -74,14 +74,14 @@ export const suspend = (db: Db, moderator: Viewer, asked: SuspensionTarget) =>
 async function takeEffect(tx: Db, userId: string): Promise<string[]> {
   await tx.update(users).set({ suspended: true }).where(eq(users.id, userId));
   const { own, reported } = await lockNightsOf(tx, userId);
-  for (const night of own) await changeHiding(tx, night, { add: ['suspension'] });
+  await changeHiding(tx, own, { add: ['suspension'] });
   await unlistArtistsBy(tx, userId);
 
   const released: string[] = [];
   for (const night of reported) {
     if (!night.hiddenBy.includes('reports') || (await reportsAgainst(tx, night.id)).length >= REPORTS_THAT_HIDE)
       continue;
-    await changeHiding(tx, night, { remove: ['reports'] });
+    await changeHiding(tx, [night], { remove: ['reports'] });
     released.push(night.id);
   }
   return released;
@@ -103,7 +103,7 @@ export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
 
     await tx.update(users).set({ suspended: false }).where(eq(users.id, person.id));
     const { own, reported } = await lockNightsOf(tx, person.id);
-    for (const night of own) await changeHiding(tx, night, { remove: ['suspension'] });
+    await changeHiding(tx, own, { remove: ['suspension'] });
     // Hiding a night again is not a new hiding, so the daily limit has no say.
     for (const night of reported)
       await hideIfReported(tx, night, releasedNightIds.includes(night.id) ? undefined : scale);

@@ -23,7 +23,7 @@ import {
 import { writeSeries } from '@/features/nights/series-store';
 import type { Viewer } from '@/features/routing';
 import { invalid, notFound, Problem } from '@/foundation/problem';
-import { cancelNight } from './cancel';
+import { cancelNights } from './cancel';
 import { cancelDate, editDate, editDraft, editSeries } from './edit-series';
 import { NO_POINT, readEdit } from './read-edit';
 
@@ -96,7 +96,8 @@ function withOwnNight<Result>(
 export const updateNight = (db: Db, viewer: Viewer, id: string, changes: NightChanges, spend: Spend) =>
   withOwnNight(db, viewer, id, changes.version, (tx, night) => applyChanges(tx, night, changes, spend, Date.now()));
 
-export const deleteNight = (db: Db, viewer: Viewer, id: string) => withOwnNight(db, viewer, id, undefined, cancelNight);
+export const deleteNight = (db: Db, viewer: Viewer, id: string) =>
+  withOwnNight(db, viewer, id, undefined, (tx, night) => cancelNights(tx, [night]));
 
 export const updateDate = (
   db: Db,
@@ -116,7 +117,7 @@ export const deleteDate = (db: Db, viewer: Viewer, { id, date }: { id: string; d
   withOwnNight(db, viewer, id, undefined, async (tx, night) => {
     const series = cancelDate(night.series, openDate(night, date), Date.now());
     if (isWeekly(series) || lastOccurrence(series)) await store(tx, night, { series });
-    else await cancelNight(tx, night);
+    else await cancelNights(tx, [night]);
   });
 
 function requireOpen({ series }: Night, occurrence: Occurrence | undefined): Occurrence {
@@ -198,6 +199,6 @@ async function store(
   await writeSeries(tx, after.id, before.series, series);
   if (before.status !== 'draft') await followEdit(tx, before, after);
   if (after.status !== 'draft') await announceArtists(tx, before, after);
-  if (after.status === 'published') await listArtistsOf(tx, after.id);
+  if (after.status === 'published') await listArtistsOf(tx, [after.id]);
   return after;
 }

@@ -12,8 +12,6 @@ import { prepareImage, type PosterImages } from './prepare-image';
 const UPLOADS_AN_ACCOUNT = 32;
 const MOST_WAITING = 64;
 const RETRY_AFTER_SECONDS = 10;
-// The connection is silent while its image waits its turn.
-const ANSWER_WITHIN_MS = 300_000;
 
 async function spool(request: FastifyRequest, file: FileHandle) {
   const part = await request
@@ -40,7 +38,6 @@ export function createPosterReceiver(scale: number) {
       await rm(path);
       await spool(request, file);
       if (queue.size >= MOST_WAITING) throw tooFast('poster queue', RETRY_AFTER_SECONDS);
-      request.raw.socket.setTimeout(ANSWER_WITHIN_MS);
       return await queue.add(async () => prepareImage(await buffer(file.createReadStream({ start: 0 }))));
     } finally {
       await file.close();

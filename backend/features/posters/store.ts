@@ -34,8 +34,8 @@ export async function requireOwnPoster(tx: Db, ownerId: string, url: string): Pr
   return poster.id;
 }
 
-export async function restrictPostersOf(tx: Db, nightId: string) {
-  const used = sql`${posters.id} in (select poster_id from night_facts where night_id = ${nightId})`;
+export async function restrictPostersOf(tx: Db, nightIds: string[]) {
+  const used = sql`${posters.id} in (select poster_id from night_facts where night_id = any(${sql.param(nightIds)}))`;
   const open = tx
     .select({ id: posters.id })
     .from(posters)

@@ -22,7 +22,7 @@ import { endAllSessions } from '@/features/auth/sessions';
 import { removeUncreditedOccurrences } from '@/features/going/levels';
 import { countPerson, lockMarkedOccurrences, unendedNightIds } from '@/features/going/tally';
 import { lockNights } from '@/features/nights/find-night';
-import { cancelNight } from '@/features/organizing/cancel';
+import { cancelNights } from '@/features/organizing/cancel';
 import { friendsOf } from '@/features/people/circle';
 
 /** Takes a person out of everything that others see, and cancels their nights. The purge removes the rest. */
@@ -34,7 +34,7 @@ export function closeAccount(db: Db, userId: string) {
 
     const tallies = await countPerson(tx, await lockMarkedOccurrences(tx, userId), user, -1);
     await tx.delete(attendances).where(eq(attendances.userId, userId));
-    for (const night of organized) await cancelNight(tx, night);
+    await cancelNights(tx, organized);
 
     await tx.delete(friendships).where(or(eq(friendships.requesterId, userId), eq(friendships.addresseeId, userId)));
     await tx.delete(artistFollows).where(eq(artistFollows.userId, userId));
