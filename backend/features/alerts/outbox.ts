@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { Alert } from '@nightlife/contract';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { withTimeout } from 'es-toolkit';
@@ -6,6 +5,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { isAnyOf, type Db } from '@/database/database';
 import { notifications, sessions } from '@/database/schema';
 import { logFailure } from '@/foundation/errors';
+import { within } from '@/foundation/within';
 import { payloadFor, type PushSender } from './push-sender';
 import { updateAlerts } from './store';
 import { readAlerts } from './true-alerts';
@@ -75,7 +75,7 @@ export async function deliverBatch(db: Db, sender: PushSender, log: FastifyBaseL
   );
   const settle = async () => finished.length > 0 && updateAlerts(db, finished.splice(0), { pushDueAt: null });
   const settled = sending.then(settle).catch((error) => logFailure(log, 'push delivery', error));
-  await Promise.race([settled, pause(BATCH_WAIT_MS)]);
+  await within(settled, BATCH_WAIT_MS);
   await settle();
   return true;
 }

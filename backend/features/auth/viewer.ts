@@ -1,17 +1,19 @@
-import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { and, between, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/database/database';
 import { parameter } from '@/database/prepared';
 import { isOnboarded, sessions, users } from '@/database/schema';
 import type { Viewer } from '@/features/routing';
+import { within } from '@/foundation/within';
 import { SESSION_MS } from './sessions';
 
 export type ViewerLookup<Found extends Viewer = Viewer> = (sessionHash: string) => Promise<Found | undefined>;
 
 const TOUCH_AFTER_MS = 60 * 60_000;
-// A batch waits this long at most for the query before it. Fuller batches cost both sides less for each request.
-const GATHER_MS = 2;
+// A batch waits this long at most for the query before it. Fuller batches cost both sides less for each request,
+// and a large change to the board is then loaded by one of them and not by each.
+const GATHER_MS = 500;
 
 const viewerFields = {
   id: users.id,
@@ -67,7 +69,7 @@ export function batchLookups<Found extends Viewer>(
     {
       cache: false,
       maxBatchSize,
-      batchScheduleFn: (dispatch) => setImmediate(() => Promise.race([latest, pause(GATHER_MS)]).then(dispatch)),
+      batchScheduleFn: (dispatch) => setImmediate(() => within(latest, GATHER_MS).then(dispatch)),
     },
   );
   return (sessionHash) => loader.load(sessionHash);

@@ -2,7 +2,7 @@ import sharp, { type Metadata } from 'sharp';
 import { invalid } from '@/foundation/problem';
 
 const MOST_PIXELS = 120_000_000;
-const MOST_DECODED_BYTES = 200_000_000;
+const MOST_DECODED_BYTES = 150_000_000;
 // About how many rows are held at a time of an image that can be read from top to bottom.
 const STREAMED_ROWS = 1000;
 const LONG_EDGE = 1600;

@@ -9,7 +9,7 @@ import type { Board } from './board';
 import type { BoardEntry } from './board-entry';
 import type { ListViewer } from './list-viewer';
 
-// A card's own fields are written by hand, which takes a tenth off the time of a list. Their names are the contract's.
+// A card's own fields are written by hand, which is faster than encoding an object. Their names are the contract's.
 const KEYS = mapValues(
   {
     distanceKm: 0,

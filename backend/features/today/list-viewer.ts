@@ -17,18 +17,16 @@ export interface ListViewer extends Viewer {
   justCounted: boolean;
 }
 
-const ID_LENGTH = 36;
+type Marks = [userId: string, occurrenceId: number][] | null;
 
-// Plain text, which both sides handle faster than JSON: each mark is a person's id and then an occurrence's.
-const marksOf = (whose: SQL, now: SQL) => sql<string | null>`(
-  select string_agg(mark.user_id::text || mark.occurrence_id, ' ') from attendances mark
+const marksOf = (whose: SQL, now: SQL) => sql<Marks>`(
+  select json_agg(json_build_array(mark.user_id, mark.occurrence_id)) from attendances mark
   where mark.user_id = any(${whose}) and mark.end_at > ${now} and not mark.archived)`;
 
-function readMarks(viewerId: string, marks: string | null) {
+function readMarks(viewerId: string, marks: Marks) {
   const ownMarks: number[] = [];
   const friendsGoing = new Map<number, string[]>();
-  for (const mark of marks?.split(' ') ?? []) {
-    const [userId, id] = [mark.slice(0, ID_LENGTH), Number(mark.slice(ID_LENGTH))];
+  for (const [userId, id] of marks ?? []) {
     if (userId === viewerId) ownMarks.push(id);
     else if (!friendsGoing.get(id)?.push(userId)) friendsGoing.set(id, [userId]);
   }

@@ -1,27 +1,20 @@
 import { LIMITS, TIME_ZONES, type Section } from '@nightlife/contract';
 import { sectionOf, windowsOn } from '@nightlife/contract/sections';
-import { memoize, zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit';
 import { sortedIndexBy } from 'es-toolkit/compat';
-import { LRUCache } from 'lru-cache';
 import { HOUR_MS, utcOffsetMs } from '@/foundation/time';
 import type { BoardEntry } from './board-entry';
 import { byStartThenId } from './ranking';
-
-// The day is the same for a whole hour in every zone.
-const windowsAt = memoize(
-  (hour: number) => {
-    const byZone = TIME_ZONES.map((zone) => windowsOn(hour * HOUR_MS + utcOffsetMs(hour * HOUR_MS, zone)));
-    return zipObject(TIME_ZONES, byZone);
-  },
-  { cache: new LRUCache({ max: 2 }) },
-);
 
 /** One moment, with the day that it is in each zone. */
 export class Moment {
   private windows;
 
   constructor(readonly now: number) {
-    this.windows = windowsAt(Math.floor(now / HOUR_MS));
+    this.windows = zipObject(
+      TIME_ZONES,
+      TIME_ZONES.map((zone) => windowsOn(now + utcOffsetMs(now, zone))),
+    );
   }
 
   sectionOf = (entry: BoardEntry) => sectionOf(entry, this.now, this.windows[entry.facts.venue.timeZone]);
@@ -30,7 +23,7 @@ export class Moment {
   spanOf(section: Section): [number, number] {
     const { now } = this;
     if (section === 'now') return [now - LIMITS.nightHours * HOUR_MS, now + 1];
-    if (section === 'upcoming') return [now, Infinity];
+    if (section === 'upcoming') return [Math.max(now, this.windows['Atlantic/Azores'].tonight[1] - HOUR_MS), Infinity];
     // The Azores are the last to begin a day.
     const [from] = this.windows['Atlantic/Azores'][section];
     const [, until] = this.windows['Europe/Lisbon'][section];
@@ -42,7 +35,7 @@ export class Moment {
 export class Timeline {
   private byNight = new Map<string, BoardEntry[]>();
   private sorted: BoardEntry[];
-  private stretches = new Map<Section, { first: number; entries: BoardEntry[] }>();
+  private stretches = new Map<Section, BoardEntry[]>();
 
   /** Takes each night's occurrences in their order. */
   constructor(nights: BoardEntry[][] = []) {
@@ -53,14 +46,12 @@ export class Timeline {
   entriesOf = (nightId: string): readonly BoardEntry[] => this.byNight.get(nightId) ?? [];
 
   replace(nightId: string, entries: BoardEntry[]) {
-    this.stretches.clear();
-    for (const entry of this.entriesOf(nightId))
-      this.sorted.splice(this.sorted.indexOf(entry, this.firstFrom(entry.start)), 1);
-    for (const entry of entries) {
-      let place = this.firstFrom(entry.start);
-      while (place < this.sorted.length && byStartThenId(this.sorted[place]!, entry) < 0) place++;
-      this.sorted.splice(place, 0, entry);
-    }
+    const starts = [...this.entriesOf(nightId), ...entries].map(({ start }) => start);
+    for (const [section, kept] of this.stretches)
+      if (starts.some((start) => kept[0] && start >= kept[0].start && start <= kept.at(-1)!.start))
+        this.stretches.delete(section);
+    for (const entry of this.entriesOf(nightId)) this.sorted.splice(this.placeOf(entry), 1);
+    for (const entry of entries) this.sorted.splice(this.placeOf(entry), 0, entry);
     if (entries.length > 0) this.byNight.set(nightId, entries);
     else this.byNight.delete(nightId);
   }
@@ -70,12 +61,12 @@ export class Timeline {
     const [from, until] = moment.spanOf(section);
     const [first, next] = [this.firstFrom(from), this.firstFrom(until)];
     const kept = this.stretches.get(section);
-    if (kept?.first !== first || kept.entries.length !== next - first)
-      this.stretches.set(section, { first, entries: this.sorted.slice(first, next) });
+    if (kept?.length !== next - first || kept[0] !== this.sorted[first])
+      this.stretches.set(section, this.sorted.slice(first, next));
     const fits = (entry: BoardEntry) => moment.sectionOf(entry) === section;
     const isEarliest = (entry: BoardEntry) => this.entriesOf(entry.nightId).find(fits) === entry;
     return {
-      entries: this.stretches.get(section)!.entries,
+      entries: this.stretches.get(section)!,
       holds: section === 'upcoming' ? isEarliest : fits,
     };
   }
@@ -84,6 +75,11 @@ export class Timeline {
   earliest(now: number, passes: (entry: BoardEntry) => boolean): BoardEntry[] {
     const fits = (entry: BoardEntry) => entry.end > now && passes(entry);
     return this.sorted.filter((entry) => fits(entry) && this.entriesOf(entry.nightId).find(fits) === entry);
+  }
+
+  // Every start has thirteen digits, so the texts sort as the numbers do.
+  private placeOf(entry: BoardEntry): number {
+    return sortedIndexBy(this.sorted, entry, ({ start, nightId }) => `${start}${nightId}`);
   }
 
   private firstFrom(start: number): number {
