@@ -78,8 +78,8 @@ export class Board {
       this.forgottenUntil = -Infinity;
       this.moveOn(now);
     }
-    for (const id of changes.changedIds)
-      this.timeline.replace(id, this.nights.has(id) ? entriesFor(this.nights.get(id)!, now) : []);
+    const entriesOf = (id: string) => (this.nights.has(id) ? entriesFor(this.nights.get(id)!, now) : []);
+    this.timeline.replace(new Map(changes.changedIds.map((id) => [id, entriesOf(id)])));
     this.forgetUntil(now);
     this.revision = changes.revision;
   }

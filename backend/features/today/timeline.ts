@@ -6,6 +6,9 @@ import { HOUR_MS, utcOffsetMs } from '@/foundation/time';
 import type { BoardEntry } from './board-entry';
 import { byStartThenId } from './ranking';
 
+// Past this many changed nights, one pass over the timeline is faster than moving its tail for each.
+const MOST_SPLICED = 100;
+
 /** One moment, with the day that it is in each zone. */
 export class Moment {
   private windows;
@@ -45,15 +48,23 @@ export class Timeline {
 
   entriesOf = (nightId: string): readonly BoardEntry[] => this.byNight.get(nightId) ?? [];
 
-  replace(nightId: string, entries: BoardEntry[]) {
-    const starts = [...this.entriesOf(nightId), ...entries].map(({ start }) => start);
-    for (const [section, kept] of this.stretches)
-      if (starts.some((start) => kept[0] && start >= kept[0].start && start <= kept.at(-1)!.start))
-        this.stretches.delete(section);
-    for (const entry of this.entriesOf(nightId)) this.sorted.splice(this.placeOf(entry), 1);
-    for (const entry of entries) this.sorted.splice(this.placeOf(entry), 0, entry);
-    if (entries.length > 0) this.byNight.set(nightId, entries);
-    else this.byNight.delete(nightId);
+  /** Gives each of these nights its new occurrences, which may be none. */
+  replace(changed: Map<string, BoardEntry[]>) {
+    const removed = [...changed.keys()].flatMap(this.entriesOf);
+    const added = [...changed.values()].flat();
+    for (const [section, kept] of this.stretches) {
+      const within = ({ start }: BoardEntry) => kept[0] && start >= kept[0].start && start <= kept.at(-1)!.start;
+      if (removed.some(within) || added.some(within)) this.stretches.delete(section);
+    }
+    if (changed.size > MOST_SPLICED) {
+      this.sorted = [...this.sorted.filter(({ nightId }) => !changed.has(nightId)), ...added].sort(byStartThenId);
+    } else {
+      for (const entry of removed) this.sorted.splice(this.placeOf(entry), 1);
+      for (const entry of added) this.sorted.splice(this.placeOf(entry), 0, entry);
+    }
+    for (const [nightId, entries] of changed)
+      if (entries.length > 0) this.byNight.set(nightId, entries);
+      else this.byNight.delete(nightId);
   }
 
   /** A stretch that holds a whole section, and the test that tells which of it is in the section. */
