@@ -67,5 +67,5 @@ export function keepCopy(store: Store): () => void {
     const counts = JSON.stringify(keptCounts(state));
     writeChanged('counts', counts, () => counts);
   }
-  return store.subscribe(debounce(write, 250, { maxWait: 2000 }));
+  return store.subscribe(debounce(write, 250, { maxWait: 10_000 }));
 }

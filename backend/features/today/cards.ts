@@ -23,18 +23,25 @@ const KEYS = mapValues(
   (_, name) => `,"${name}":`,
 );
 
+const friendsJson = (ids: string[]) =>
+  [KEYS.friendCount, ids.length, KEYS.friendIds, encodeAscii(firstFriendIds(ids))].join('');
+const NO_FRIENDS = friendsJson([]);
+const ENDINGS = [false, true].map((going) =>
+  [false, true].map((linked) => [KEYS.going, going, KEYS.myUniversity, linked, '}'].join('')),
+);
+
 function cardJson(
   board: Board,
   viewer: ListViewer,
   { night, factsJson, tally, direction }: BoardEntry,
   position?: Direction,
 ): EncodedJson<Card> {
-  const friendIds = (tally && viewer.friendsGoing.get(tally.id)) ?? [];
+  const friendIds = tally && viewer.friendsGoing.get(tally.id);
   const { goingCount, universityCount } = countsFor(viewer, tally);
   const distanceKm = position ? roundKm(haversineToKm(haversine(position, direction))) : null;
   const going = tally !== undefined && viewer.ownMarks.includes(tally.id);
-  const named = friendIds.length > 0 ? encodeAscii(firstFriendIds(friendIds)) : '[]';
-  return `${factsJson.slice(0, -1)}${KEYS.distanceKm}${distanceKm}${KEYS.goingCount}${goingCount}${KEYS.universityCount}${universityCount}${KEYS.friendCount}${friendIds.length}${KEYS.friendIds}${named}${KEYS.going}${going}${KEYS.myUniversity}${board.isLinked(night, viewer.universityId)}}` as EncodedJson<Card>;
+  const ending = ENDINGS[Number(going)]![Number(board.isLinked(night, viewer.universityId))];
+  return `${factsJson.slice(0, -1)}${KEYS.distanceKm}${distanceKm}${KEYS.goingCount}${goingCount}${KEYS.universityCount}${universityCount}${friendIds ? friendsJson(friendIds) : NO_FRIENDS}${ending}` as EncodedJson<Card>;
 }
 
 export const cardPageJson = (

@@ -41,6 +41,8 @@ function directionsOf(items: readonly Rankable[]): Float64Array {
 }
 
 const nearest = new FlatQueue<number>();
+// The haversines of about 13, 60 and 130 km. A page seldom needs the far nights, and a scan costs less than queueing them.
+const RINGS = [1e-6, 2e-5, 1e-4, Infinity];
 
 /** The first `count` wanted items after `after`, by distance, then start, then id. `items` are by start and id. */
 export function rank<Item extends Rankable>(
@@ -60,16 +62,24 @@ export function rank<Item extends Rankable>(
   }
 
   const directions = directionsOf(items);
-  nearest.clear();
-  for (let at = 0; at < items.length; at++)
-    nearest.push(
-      at,
-      haversine(origin, { x: directions[3 * at]!, y: directions[3 * at + 1]!, z: directions[3 * at + 2]! }),
-    );
-  // The queue does not order equal distances, so all that tie with the last one are taken, and sorted.
-  while (nearest.length > 0 && (best.length < count || nearest.peekValue() === best.at(-1)!.remoteness)) {
-    const remoteness = nearest.peekValue()!;
-    consider(items[nearest.pop()!]!, remoteness);
+  let inner = -1;
+  for (const outer of RINGS) {
+    if (best.length >= count) break;
+    nearest.clear();
+    for (let at = 0; at < items.length; at++) {
+      const remoteness = haversine(origin, {
+        x: directions[3 * at]!,
+        y: directions[3 * at + 1]!,
+        z: directions[3 * at + 2]!,
+      });
+      if (remoteness <= outer && remoteness > inner) nearest.push(at, remoteness);
+    }
+    // The queue does not order equal distances, so all that tie with the last one are taken, and sorted.
+    while (nearest.length > 0 && (best.length < count || nearest.peekValue() === best.at(-1)!.remoteness)) {
+      const remoteness = nearest.peekValue()!;
+      consider(items[nearest.pop()!]!, remoteness);
+    }
+    inner = outer;
   }
   return best.sort((a, b) => a.remoteness - b.remoteness || byStartThenId(a.item, b.item)).slice(0, count);
 }

@@ -1,4 +1,14 @@
-import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  startTransition,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { ScrollView } from 'react-native';
 import { GUTTER, layout } from '@/styles/theme';
 import type { LongListProps } from './long-list';
@@ -19,12 +29,14 @@ const SLOT = {
   flexDirection: 'column',
 } as const;
 
-interface SlotProps<Row> extends Pick<LongListProps<Row>, 'renderRow' | 'onReach'> {
-  row: Row;
-  index: number;
+// Only the drawn rows read it, so a new page or new counts cost nothing for the hundreds that are not.
+const RowAt = createContext<(index: number) => ReactElement | null>(() => null);
+
+function DrawnRow({ index }: { index: number }) {
+  return useContext(RowAt)(index);
 }
 
-function Slot<Row>({ row, index, renderRow, onReach }: SlotProps<Row>) {
+const Slot = memo(function Slot({ index, onReach }: { index: number; onReach: (index: number) => void }) {
   const element = useRef<HTMLDivElement>(null);
   // Undefined while the row is drawn.
   const [height, setHeight] = useState(index < ROWS_AT_FIRST ? undefined : USUAL_ROW_HEIGHT);
@@ -47,10 +59,10 @@ function Slot<Row>({ row, index, renderRow, onReach }: SlotProps<Row>) {
 
   return (
     <div ref={element} style={{ ...SLOT, height }}>
-      {height === undefined && renderRow(row)}
+      {height === undefined && <DrawnRow index={index} />}
     </div>
   );
-}
+});
 
 export function LongList<Row extends { key: string }>({
   rows,
@@ -68,11 +80,13 @@ export function LongList<Row extends { key: string }>({
       contentContainerStyle={[layout.column, { paddingHorizontal: GUTTER, paddingBottom: GUTTER }]}
     >
       {header}
-      <div>
-        {rows.map((row, index) => (
-          <Slot key={row.key} row={row} index={index} renderRow={renderRow} onReach={onReach} />
-        ))}
-      </div>
+      <RowAt value={(index) => renderRow(rows[index]!)}>
+        <div>
+          {rows.map((row, index) => (
+            <Slot key={row.key} index={index} onReach={onReach} />
+          ))}
+        </div>
+      </RowAt>
     </ScrollView>
   );
 }
