@@ -12,7 +12,6 @@ CREATE TABLE "suspensions" (
 	"user_id" uuid NOT NULL,
 	"report_id" uuid,
 	"reason" text,
-	"released_night_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "suspensions_userId_reportId_unique" UNIQUE NULLS NOT DISTINCT("user_id","report_id")
 );
@@ -35,6 +34,7 @@ ALTER TABLE "accounts" ADD COLUMN "repeat_until" timestamp (3) with time zone;--
 ALTER TABLE "nights" ADD COLUMN "hidden_by" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "nights" ADD COLUMN "poster_key" uuid;--> statement-breakpoint
 ALTER TABLE "nights" ADD COLUMN "approved_version" integer;--> statement-breakpoint
+ALTER TABLE "nights" ADD COLUMN "released" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "posters" ADD COLUMN "restricted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "reports" ADD COLUMN "user_id" uuid;--> statement-breakpoint
 ALTER TABLE "reports" ADD COLUMN "by_new_account" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -39,8 +39,6 @@ export const suspensions = pgTable(
     reportId: uuid(),
     /** The words of that report, which may go before the suspension does. */
     reason: text(),
-    /** The nights that came back when this person's reports stopped counting. */
-    releasedNightIds: uuid().array().notNull().default([]),
     createdAt: stamp(),
   },
   (table) => [unique().on(table.userId, table.reportId).nullsNotDistinct()],

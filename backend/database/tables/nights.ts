@@ -77,6 +77,8 @@ export const nights = pgTable(
     posterKey: uuid(),
     /** Its `version` when a moderator last let it stand. */
     approvedVersion: integer(),
+    /** Set once it has come back because a reporter was suspended. */
+    released: boolean().notNull().default(false),
     /** Raised by each edit of its organizer. */
     version: integer().notNull().default(0),
     createdAt: stamp(),

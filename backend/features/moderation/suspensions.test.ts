@@ -93,9 +93,13 @@ test("suspending a report's author brings back what only they hid, names nobody,
   for (let count = 0; count < 5; count++) nights.push(await organizer.publish());
   for (const night of nights) for (const person of gang) await person.report(night);
   await moderator.post(`/moderation/nights/${nights[0].id}/hide`);
-  const [{ reports }] = await moderator.list('/moderation/queue');
+  const [{ id: nightId }] = await moderator.list('/moderation/queue');
+  // The first to be lifted, so that the nights can be hidden again only after the others are.
+  const [report] = await site.rows(
+    `select id from reports where night_id = '${nightId}' and reporter_id = '${gang[0].id}'`,
+  );
 
-  const { id } = await moderator.post(SUSPENSIONS, { reportId: reports[0].id });
+  const { id } = await moderator.post(SUSPENSIONS, { reportId: report.id });
   expect(await pinned(moderator)).toEqual(
     nights
       .slice(1)

@@ -61,30 +61,24 @@ export const suspend = (db: Db, moderator: Viewer, asked: SuspensionTarget) =>
     const same = standing.find(({ reportId }) => reportId === (asked.reportId ?? null));
     if (same) return { id: same.id };
 
-    const releasedNightIds = standing[0]?.releasedNightIds ?? (await takeEffect(tx, person.id));
-    const [made] = await tx
-      .insert(suspensions)
-      .values({ ...target, releasedNightIds })
-      .returning();
+    if (!person.suspended) await takeEffect(tx, person.id);
+    const [made] = await tx.insert(suspensions).values(target).returning();
     await record(tx, moderator, 'suspend', aboutPerson(person, asked.reportId));
     return { id: made!.id };
   });
 
-/** Returns the nights that were hidden only through this person's reports. */
-async function takeEffect(tx: Db, userId: string): Promise<string[]> {
+async function takeEffect(tx: Db, userId: string) {
   await tx.update(users).set({ suspended: true }).where(eq(users.id, userId));
   const { own, reported } = await lockNightsOf(tx, userId);
   await changeHiding(tx, own, { add: ['suspension'] });
   await unlistArtistsBy(tx, userId);
 
-  const released: string[] = [];
   for (const night of reported) {
     if (!night.hiddenBy.includes('reports') || (await reportsAgainst(tx, night.id)).length >= REPORTS_THAT_HIDE)
       continue;
     await changeHiding(tx, [night], { remove: ['reports'] });
-    released.push(night.id);
+    await tx.update(nights).set({ released: true }).where(eq(nights.id, night.id));
   }
-  return released;
 }
 
 export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
@@ -94,10 +88,7 @@ export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
       tx,
       found((await tx.select().from(suspensions).where(thisOne))[0], 'suspension').userId,
     );
-    const { reportId, releasedNightIds } = found(
-      (await tx.delete(suspensions).where(thisOne).returning())[0],
-      'suspension',
-    );
+    const { reportId } = found((await tx.delete(suspensions).where(thisOne).returning())[0], 'suspension');
     await record(tx, moderator, 'lift', aboutPerson(person, reportId));
     if ((await tx.$count(suspensions, eq(suspensions.userId, person.id))) > 0) return;
 
@@ -105,8 +96,7 @@ export const lift = (db: Db, moderator: Viewer, id: string, scale: number) =>
     const { own, reported } = await lockNightsOf(tx, person.id);
     await changeHiding(tx, own, { remove: ['suspension'] });
     // Hiding a night again is not a new hiding, so the daily limit has no say.
-    for (const night of reported)
-      await hideIfReported(tx, night, releasedNightIds.includes(night.id) ? undefined : scale);
+    for (const night of reported) await hideIfReported(tx, night, night.released ? undefined : scale);
   });
 
 export async function listSuspensions(db: Db, { cursor, limit }: Call<'listSuspensions'>['query']) {
