@@ -49,6 +49,8 @@ export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+export const idsOf = <Id>(rows: { id: Id }[]) => rows.map(({ id }) => id);
+
 /** The rows of a statement that is written in SQL. Both drivers answer in this shape. */
 export async function rowsOf<Row>(db: Db, statement: SQL): Promise<Row[]> {
   return ((await db.execute(statement)) as { rows: Row[] }).rows;

@@ -4,16 +4,15 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliDecompressSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { checkBackupFile, readBackupFile } from '@/database/backup/backup-file';
 import { restore } from '@/database/backup/restore';
 import { openDatabase } from '@/database/open';
-import { readSettings } from '@/foundation/settings';
-import { buildServer } from '@/server/build-server';
 import { Site } from '@/testing/client';
 import { useFaultKit } from '@/testing/fault-kit';
 import { answersOf } from '@/testing/lived-in-site';
 import { POSTGRES_URL } from '@/testing/scratch-database';
+import { serveAt } from '@/testing/serve-at';
 
 // A failure here means that an upgrade would lose an operator's data. Mend the migration; never remake a fixture of a
 // version that was released.
@@ -39,17 +38,7 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
     onTestFinished(database.close);
     await expectEveryRow(database.db);
 
-    // The moment of its making, when its nights were upcoming and its sessions alive.
-    vi.useFakeTimers({ toFake: ['Date'], now: new Date(madeAt) });
-    onTestFinished(() => void vi.useRealTimers());
-    const { app } = await buildServer({
-      settings: readSettings({}),
-      database,
-      pushSender: { send: async () => {} },
-      logger: false,
-    });
-    onTestFinished(() => app.close());
-    const url = await app.listen({ port: 0, host: '127.0.0.1' });
+    const url = await serveAt(madeAt, database);
 
     expect(await answersOf(url, life)).toMatchObject(answers);
     const returning = await (await Site.at(url)).enter('sign-in', life.visits[0].username);

@@ -3,15 +3,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliDecompressSync } from 'node:zlib';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { checkBackupFile, readBackupFile, writeBackupFile } from '@/database/backup/backup-file';
 import { restore } from '@/database/backup/restore';
 import { openDatabase } from '@/database/open';
-import { readSettings } from '@/foundation/settings';
-import { buildServer } from '@/server/build-server';
 import { Caller } from '@/testing/client';
 import { useFaultKit } from '@/testing/fault-kit';
 import { POSTGRES_URL } from '@/testing/scratch-database';
+import { serveAt } from '@/testing/serve-at';
 
 // What release 0.1.0 could store and its fixture happens not to hold, added to a copy of that fixture's backup.
 
@@ -34,16 +33,7 @@ async function upgraded(addTo) {
   onTestFinished(database.close);
   await restore(database.db, await checkBackupFile(file), 'The test database');
 
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(madeAt) });
-  onTestFinished(() => void vi.useRealTimers());
-  const { app } = await buildServer({
-    settings: readSettings({}),
-    database,
-    pushSender: { send: async () => {} },
-    logger: false,
-  });
-  onTestFinished(() => app.close());
-  const url = await app.listen({ port: 0, host: '127.0.0.1' });
+  const url = await serveAt(madeAt, database);
   return life.visits.map(({ token }) => new Caller(url, token));
 }
 

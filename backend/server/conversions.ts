@@ -1,8 +1,8 @@
 import { foldText } from '@nightlife/contract/search-text';
-import { and, desc, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import { only, transactAlone, type Db } from '@/database/database';
-import { artists, cities, nights, siteState, universities, users } from '@/database/schema';
+import { artists, cities, isUnended, nights, siteState, universities, users } from '@/database/schema';
 import { mergeArtist } from '@/features/artists/merge';
 import { loadUniversityAliases } from '@/features/catalog/load-catalogs';
 import { reassignCities } from '@/features/catalog/reassign-cities';
@@ -13,10 +13,7 @@ import { wordsOfPerson } from '@/features/people/people-search';
 
 /** Release 0.1.0 let a mark outlive the right to its night. */
 async function cancelOutsidersEverywhere(tx: Db) {
-  const limited = and(
-    sql`${nights.universityIds} <> '{}'`,
-    or(isNull(nights.lastEndAt), gt(nights.lastEndAt, new Date())),
-  );
+  const limited = and(sql`${nights.universityIds} <> '{}'`, isUnended());
   for (const night of await lockNights(tx, limited)) await cancelOutsiders(tx, night);
 }
 

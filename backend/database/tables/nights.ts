@@ -1,5 +1,5 @@
 import { DATE_FIELDS, HIDING_CAUSES, NIGHT_STATUSES, NIGHT_TYPES, TIME_ZONES } from '@nightlife/contract';
-import { sql } from 'drizzle-orm';
+import { gt, isNull, or, sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -92,6 +92,9 @@ export const nights = pgTable(
       .where(sql`status = 'hidden'`),
   ],
 );
+
+/** Holds for the nights with a date that has yet to end, and for drafts without a start. */
+export const isUnended = () => or(isNull(nights.lastEndAt), gt(nights.lastEndAt, new Date()));
 
 export const partOfNight = () =>
   uuid()

@@ -1,8 +1,8 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
-import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Db } from '@/database/database';
-import { cities, nightFacts, nights } from '@/database/schema';
+import { cities, isUnended, nightFacts, nights } from '@/database/schema';
 import { locate } from '@/features/geo/borders';
 import { cityFor } from '@/features/geo/venue-city';
 
@@ -11,7 +11,7 @@ const VENUES_AT_A_STRETCH = 100;
 /** Puts every unended night in the city that the present catalog gives its venue. */
 export async function reassignCities(tx: Db) {
   const catalog = await tx.select().from(cities);
-  const unended = or(isNull(nights.lastEndAt), gt(nights.lastEndAt, new Date()));
+  const unended = isUnended();
   const venues = await tx
     .selectDistinct({
       lat: sql<number>`${nightFacts.lat}`,

@@ -2,7 +2,7 @@ import type { AlertChange, ImpactQuery } from '@nightlife/contract';
 import { kmBetween } from '@nightlife/contract/distance';
 import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { groupBy, isEqual, memoize, uniq } from 'es-toolkit';
-import { isAnyOf, type Db } from '@/database/database';
+import { idsOf, isAnyOf, type Db } from '@/database/database';
 import { attendances, occurrences, users } from '@/database/schema';
 import { forgetAlertsOf, replaceAlerts, storeAlerts } from '@/features/alerts/store';
 import type { Night } from '@/features/nights/find-night';
@@ -15,7 +15,6 @@ import { recount, type Tally } from './tally';
 
 const WORTH_TELLING = { ms: HOUR_MS, km: 0.25 };
 
-const idsOf = <Id>(rows: { id: Id }[]) => rows.map(({ id }) => id);
 const unendedOf = (nights: Night[]) =>
   and(isAnyOf(occurrences.nightId, idsOf(nights)), gt(occurrences.endAt, new Date()));
 

@@ -2,7 +2,7 @@ import type { HidingCause } from '@nightlife/contract';
 import { sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { difference, groupBy, union, uniqBy } from 'es-toolkit';
-import { isAnyOf, type Db } from '@/database/database';
+import { idsOf, isAnyOf, type Db } from '@/database/database';
 import { nights } from '@/database/schema';
 import { replaceAlerts } from '@/features/alerts/store';
 import { listArtistsOf } from '@/features/artists/lineup';
@@ -25,7 +25,6 @@ async function tell(tx: Db, kind: 'night_hidden' | 'night_restored', changed: Ni
   );
 }
 
-const idsOf = (some: Night[]) => some.map(({ id }) => id);
 const update = (tx: Db, some: Night[], values: PgUpdateSetSource<typeof nights>) =>
   tx
     .update(nights)

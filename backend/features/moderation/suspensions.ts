@@ -1,8 +1,8 @@
 import { id as idRule, type SuspensionTarget } from '@nightlife/contract';
-import { and, desc, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { transactAlone, type Db } from '@/database/database';
-import { nights, reports, suspensions, users } from '@/database/schema';
+import { isUnended, nights, reports, suspensions, users } from '@/database/schema';
 import { unlistArtistsBy } from '@/features/artists/lineup';
 import { lockNights } from '@/features/nights/find-night';
 import { personFields, requirePerson } from '@/features/people/circle';
@@ -26,11 +26,7 @@ async function findTarget(tx: Db, { userId, nightId, reportId }: SuspensionTarge
 
 /** A person's own nights that a suspension concerns, and those of others that they have an open report of. */
 async function lockNightsOf(tx: Db, userId: string) {
-  const unended = or(
-    isNull(nights.lastEndAt),
-    gt(nights.lastEndAt, new Date()),
-    sql`'suspension' = any(${nights.hiddenBy})`,
-  );
+  const unended = or(isUnended(), sql`'suspension' = any(${nights.hiddenBy})`);
   const reported = tx
     .select({ id: reports.nightId })
     .from(reports)

@@ -1,8 +1,8 @@
 import { id, type NightSummary, type Page } from '@nightlife/contract';
-import { and, desc, eq, gt, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '@/database/database';
-import { nights, occurrences } from '@/database/schema';
+import { isUnended, nights, occurrences } from '@/database/schema';
 import { describeNight, shownOccurrence } from '@/features/nights/describe';
 import { findNights, selectNights, toNight, type Night } from '@/features/nights/find-night';
 import { occurrencesBefore } from '@/features/nights/series';
@@ -44,7 +44,7 @@ function pageOfGroup(db: Db, organizerId: string, query: Query): Promise<Page<Ni
     case 'drafts':
       return soonestFirst(db, and(own, eq(nights.status, 'draft')), query);
     case 'upcoming':
-      return soonestFirst(db, and(published, or(isNull(nights.lastEndAt), gt(nights.lastEndAt, new Date()))), query);
+      return soonestFirst(db, and(published, isUnended()), query);
     case 'past':
       return latestFirst(db, and(published, lte(nights.lastEndAt, new Date())), 'lastEndAt', query);
     default:
