@@ -78,6 +78,7 @@ export const LIMITS = {
   reportsOnCase: 200,
   lineup: 30,
   nightHours: 24,
+  posterEdge: 1600,
   posterBytes: 10 * 1024 * 1024,
   page: { usual: 30, max: 100 },
   peopleQuery: 2,

@@ -14,7 +14,9 @@ test('nights at one venue share a pin, whose sheet leads to each night and to di
   await button(page, /Directions/)
     .first()
     .click();
-  expect(await page.evaluate(() => window.opened)).toContain('daddr=37.7392,-25.6622&q=Caf%C3%A9%20%26%20C%C2%AA');
+  expect(await page.evaluate(() => window.opened)).toContain(
+    'daddr=37.7392,-25.6622&ll=37.7392,-25.6622&q=Caf%C3%A9%20%26%20C%C2%AA',
+  );
   await button(page, 'Details, Second').click();
   await expect(text(page, 'Mon 1 Mar, 22:00 – 04:00 (Azores time)')).toBeVisible();
   await expect(page.getByTestId('mini-map')).toBeVisible();

@@ -27,6 +27,8 @@ export default {
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: TEAL },
   plugins: [
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: TEAL }],
     [
       'expo-location',
@@ -34,7 +36,8 @@ export default {
         locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links the motion API, and the App Store refuses a build that gives no reason for it.
+        motionUsagePermission: reasons.NSMotionUsageDescription,
       },
     ],
     [
@@ -46,7 +49,7 @@ export default {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { color: TEAL }],
+    ['expo-notifications', { color: TEAL, icon: './assets/notification-icon.png' }],
     'expo-localization',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

@@ -1,32 +1,17 @@
 import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import * as ImagePicker from 'expo-image-picker';
-import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
-import { NativeModules, Platform } from 'react-native';
+import { Modal } from 'react-native';
+import { readSecret, writeSecret } from '@/services/secrets';
 import { control, setUpPhone } from '@/testing/phone';
 
-const mockMapbox = { setAccessToken: jest.fn(async () => {}), setTelemetryEnabled: jest.fn() };
-jest.mock('@rnmapbox/maps', () => ({
-  ...mockMapbox,
-  MapView: 'MapView',
-  Camera: 'Camera',
-  ShapeSource: 'ShapeSource',
-  CircleLayer: 'CircleLayer',
-  StyleURL: {},
-}));
-
 const phone = setUpPhone();
-const press = async (...which) => {
-  fireEvent.press(control(...which));
-  await phone.wait();
-};
+const { press } = phone;
 
 describe('the session', () => {
   test.each([
@@ -56,6 +41,12 @@ describe('the session', () => {
     expect(phone.callsTo('POST /auth/session')).toMatchObject([{ body: { code: 'granted' } }]);
     expect(phone.keychain.get('session-token')).toBe('new token');
     expect(screen.getByText('Test night')).toBeOnTheScreen();
+  });
+
+  test('is still there when the app starts on a locked phone', async () => {
+    await writeSecret('session-token', 'token');
+    phone.locked = true;
+    expect(await readSecret('session-token')).toBe('token');
   });
 
   test('Welcome offers a retry when the server cannot be reached', async () => {
@@ -97,44 +88,6 @@ test('a second tap on the same spot does nothing, whatever is there by then, and
   await phone.wait();
   expect(going()).toBeChecked();
   expect(phone.callsTo('POST /nights/night-1/going')).toHaveLength(1);
-});
-
-describe('location', () => {
-  beforeEach(() => void (phone.me.locationEnabled = true));
-  const listCalls = () => phone.callsTo('GET /today').map(({ search }) => search);
-
-  test('granted orders from a rounded position', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 40.20941, longitude: -8.41977 } });
-    await phone.start();
-    expect(listCalls()).toEqual(['?lat=40.209&lng=-8.42']);
-  });
-
-  test('denied for good opens the city picker, with the way to Settings', async () => {
-    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
-    await phone.start();
-    await press('Open Settings');
-    expect(Linking.openSettings).toHaveBeenCalled();
-    await press('Show this city');
-    expect(phone.me.locationEnabled).toBe(false);
-    expect(screen.getByText('Test night')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['services off', () => Location.hasServicesEnabledAsync.mockResolvedValue(false), /services are off/],
-    [
-      'a request that never settles',
-      () => Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {})),
-      /could not be found/,
-    ],
-  ])('%s shows the saved city, and says why', async (_, arrange, reason) => {
-    arrange();
-    await phone.start();
-    await phone.wait(10_000);
-    await phone.wait();
-    expect(screen.getByText(reason)).toBeOnTheScreen();
-    expect(listCalls()).toEqual(['?cityId=coimbra']);
-    expect(screen.getByText('Test night')).toBeOnTheScreen();
-  });
 });
 
 describe('going', () => {
@@ -225,95 +178,20 @@ test('a list does not change under a finger', async () => {
   expect(screen.getByText('Renamed night')).toBeOnTheScreen();
 });
 
-describe('pushes', () => {
-  test('one tapped while the app was closed opens its night and date once, after the session loads', async () => {
-    const tapped = {
-      notification: {
-        request: {
-          identifier: 'push-1',
-          content: { data: { kind: 'artist_nearby', nightId: 'night-1', occurrenceDate: '2027-01-21' } },
-        },
-      },
-    };
-    Notifications.getLastNotificationResponse.mockReturnValue(tapped);
-    await phone.start();
-    expect(control("I'm going", 'switch')).toBeOnTheScreen();
-    expect(phone.callsTo('GET /nights/night-1')[0].search).toBe('?occurrenceDate=2027-01-21');
-    await press('Back');
-    await phone.emit(phone.system, 'push', tapped);
-    expect(screen.queryByRole('switch')).toBeNull();
-  });
-
-  test.each([
-    [
-      'granted',
-      true,
-      async () => ({ data: 'device token' }),
-      [{ pushToken: 'device token', pushPlatform: Platform.OS, pushLanguage: 'en' }],
-    ],
-    ['denied', false, async () => ({ data: 'device token' }), []],
-    ['granted', true, () => Promise.reject(new Error('no push service')), []],
-  ])(
-    'with permission %s the app works, and sends a token only if it gets one',
-    async (status, granted, getToken, sent) => {
-      Notifications.getPermissionsAsync.mockResolvedValue({ status, granted });
-      Notifications.getDevicePushTokenAsync.mockImplementation(getToken);
-      await phone.start();
-      expect(phone.callsTo('PATCH /me').map(({ body }) => body)).toEqual(sent);
-      expect(screen.getByText('Test night')).toBeOnTheScreen();
-    },
-  );
-});
-
-describe('the map', () => {
-  afterEach(() => void delete NativeModules.RNMBXModule);
-  const openMap = async () => {
-    await phone.start();
-    await press('Map', 'tab');
-    await phone.wait();
-  };
-
-  test.each([
-    ['its native module', () => {}],
-    [
-      'a token',
-      () => {
-        NativeModules.RNMBXModule = {};
-        phone.answers['GET /config'] = () => ({ mapboxToken: null });
-      },
-    ],
-  ])("without %s is a list, whose Directions open this system's maps app", async (_, arrange) => {
-    arrange();
-    await openMap();
-    expect(screen.getByText(/shown as a list/)).toBeOnTheScreen();
-    await press(/^Directions/);
-    const name = 'Caf%C3%A9%20%26%20C%C2%AA%20%28S%C3%A9%29';
-    expect(Linking.openURL).toHaveBeenCalledWith(
-      Platform.OS === 'ios'
-        ? `maps:?daddr=40.2094,-8.4198&q=${name}`
-        : `geo:40.2094,-8.4198?q=40.2094,-8.4198(${name})`,
-    );
-  });
-
-  test('with both has telemetry off, opens a pin, and becomes a list if its tiles fail', async () => {
-    NativeModules.RNMBXModule = {};
-    await openMap();
-    expect(mockMapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
-    const source = screen.UNSAFE_getByType('ShapeSource');
-    await act(async () => source.props.onPress(source.props.shape));
-    expect(screen.getByText('1 night here')).toBeOnTheScreen();
-    await act(async () => screen.UNSAFE_getByType('MapView').props.onMapLoadingError());
-    expect(screen.getByText(/shown as a list/)).toBeOnTheScreen();
-  });
-});
-
-test('the editor opens from a link, explains a denied photo library, and keeps the wall clock that was picked', async () => {
-  Linking.useLinkingURL.mockReturnValue('nightlife://editor');
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
-  DateTimePickerAndroid.open.mockImplementation(({ value, onValueChange }) => onValueChange({}, value));
+test("Android's many reports of one network cost one check of the server", async () => {
   await phone.start();
-  await press('Choose poster');
-  expect(screen.getByText(/Allow Photos for it in Settings/)).toBeOnTheScreen();
-  await press(/^Start/);
-  expect(screen.getByText("Thu 14 Jan, 23:00, in the venue's local time.")).toBeOnTheScreen();
+  for (const type of ['WIFI', 'WIFI', 'WIFI', 'CELLULAR', 'CELLULAR'])
+    await phone.emit(phone.system, 'network', { type, isConnected: true, isInternetReachable: true });
+  expect(phone.callsTo('GET /health')).toHaveLength(2);
+});
+
+test('a toast shows inside an open dialog, which is a window of its own, and outside again once it closes', async () => {
+  await phone.start();
+  await press('Profile', 'tab');
+  delete phone.answers['PATCH /me'];
+  fireEvent(screen.getByLabelText('Friend requests'), 'valueChange', true);
+  await press('Delete my account');
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText(/could not be reached/)).toBeOnTheScreen();
+  await press('Cancel');
+  expect(screen.getByText(/could not be reached/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { IconFont } from '@/components/ui/icon';
 import { Crashed } from '@/components/ui/states';
@@ -10,7 +10,7 @@ import { Toast } from '@/components/ui/toast';
 import { Entrance } from '@/navigation/entrance';
 import { startApp } from '@/services/start-app';
 import { createStore } from '@/store/store';
-import { SchemeContext } from '@/styles/theme';
+import { layout, SchemeContext } from '@/styles/theme';
 
 export function App() {
   const [store] = useState(createStore);
@@ -22,9 +22,12 @@ export function App() {
         <SchemeContext value={scheme}>
           <SafeAreaProvider>
             <StatusBar style="light" />
-            <ErrorBoundary FallbackComponent={Crashed}>
-              <Entrance />
-            </ErrorBoundary>
+            {/* Screens keep clear of the top and bottom themselves. The sides matter when the device is on its side. */}
+            <SafeAreaView edges={['left', 'right']} style={layout.fill}>
+              <ErrorBoundary FallbackComponent={Crashed}>
+                <Entrance />
+              </ErrorBoundary>
+            </SafeAreaView>
             <Toast />
           </SafeAreaProvider>
         </SchemeContext>

@@ -10,6 +10,7 @@ const commaList = <Item extends z.ZodType<string, string>>(item: Item) =>
 const port = z.coerce.number().int().min(1).max(65535);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])]);
 const origin = z.url({ protocol: /^https?$/, abort: true }).refine((url) => new URL(url).pathname === '/');
+const mapboxToken = z.string().startsWith('pk.').optional();
 
 const environment = z.object({
   PORT: port.default(8000).describe('a port from 1 to 65535'),
@@ -25,7 +26,10 @@ const environment = z.object({
     .optional()
     .describe('a comma-separated list of proxy addresses or ranges, or "loopback"'),
   DEV_APP_URLS: commaList(z.url()).default([]).describe('a comma-separated list of addresses of development builds'),
-  MAPBOX_TOKEN: z.string().startsWith('pk.').optional().describe('a public Mapbox token, which starts with "pk."'),
+  MAPBOX_TOKEN: mapboxToken.describe('a public Mapbox token, which starts with "pk."'),
+  MAPBOX_PHONE_TOKEN: mapboxToken.describe('a public Mapbox token without URL restrictions, for the phone apps'),
+  OPERATOR_NAME: z.string().max(200).optional().describe('the name of who runs the server, in at most 200 characters'),
+  OPERATOR_CONTACT: z.string().max(200).optional().describe('how to reach them, in at most 200 characters'),
   METRICS_PORT: port.optional().describe('a port from 1 to 65535, for Prometheus metrics'),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1).describe('a number above 0'),
 });
@@ -55,7 +59,9 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: new URL(data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).origin,
     trustProxy: data.TRUST_PROXY,
     devAppUrls: data.DEV_APP_URLS,
-    mapboxToken: data.MAPBOX_TOKEN,
+    mapboxToken: data.MAPBOX_TOKEN ?? null,
+    mapboxPhoneToken: data.MAPBOX_PHONE_TOKEN ?? data.MAPBOX_TOKEN ?? null,
+    operator: { name: data.OPERATOR_NAME, contact: data.OPERATOR_CONTACT },
     metricsPort: data.METRICS_PORT,
     rateLimitScale: data.RATE_LIMIT_SCALE,
   };

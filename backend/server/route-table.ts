@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { alertRoutes } from '@/features/alerts/routes';
 import { artistRoutes } from '@/features/artists/routes';
 import { authRoutes } from '@/features/auth/routes';
@@ -24,7 +25,7 @@ export function allHandlers(context: Context): Omit<Handlers, keyof BoardHandler
       await context.db.execute(sql`select 1`);
       return { status: 'ok' };
     },
-    appConfig: () => ({ mapboxToken: context.settings.mapboxToken ?? null }),
+    appConfig: () => pick(context.settings, ['mapboxToken', 'mapboxPhoneToken']),
     ...alertRoutes(context),
     ...artistRoutes(context),
     ...authRoutes(context),

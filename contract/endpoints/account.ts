@@ -31,7 +31,7 @@ export const accountEndpoints = {
     route: 'GET /config',
     summary: 'Settings that the app needs',
     access: 'member',
-    response: z.object({ mapboxToken: z.string().nullable() }),
+    response: z.object({ mapboxToken: z.string().nullable(), mapboxPhoneToken: z.string().nullable() }),
   },
 
   signInPage: {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { accountApi } from '@/services/api/account';
 import { nightsApi } from '@/services/api/nights';
 import { useKeptFresh } from './use-kept-fresh';
@@ -20,5 +21,6 @@ export function usePins() {
 /** Undefined until the server has answered or failed to; null when there is no token. */
 export function useMapboxToken(): string | null | undefined {
   const { data, isError } = accountApi.useAppConfigQuery(undefined, { refetchOnMountOrArgChange: false });
-  return data ? data.mapboxToken : isError ? null : undefined;
+  if (!data) return isError ? null : undefined;
+  return Platform.OS === 'web' ? data.mapboxToken : data.mapboxPhoneToken;
 }

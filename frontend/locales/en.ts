@@ -173,6 +173,7 @@ export const english = {
     noMapsApp: 'No maps app could be opened.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    improve: 'Improve this map',
   },
   artists: {
     search: 'Search artists',
@@ -362,6 +363,8 @@ export const english = {
     duplicate: 'Duplicate',
     pastDates: 'Past dates',
     groups: { drafts: 'Drafts', upcoming: 'Upcoming', past: 'Past' },
+    positionApproximate:
+      'Your position is only approximate, so it was not used. Allow precise location and try outdoors, or search for the address.',
   },
   moderation: {
     reports: 'Reports',

@@ -176,6 +176,7 @@ export const portuguese: typeof english = {
     noMapsApp: 'Não foi possível abrir uma app de mapas.',
     zoomIn: 'Aproximar',
     zoomOut: 'Afastar',
+    improve: 'Melhorar este mapa',
   },
   artists: {
     search: 'Procurar artistas',
@@ -367,6 +368,8 @@ export const portuguese: typeof english = {
     duplicate: 'Duplicar',
     pastDates: 'Datas passadas',
     groups: { drafts: 'Rascunhos', upcoming: 'Próximas', past: 'Passadas' },
+    positionApproximate:
+      'A tua posição é só aproximada, por isso não foi usada. Permite a localização exata e tenta ao ar livre, ou pesquisa a morada.',
   },
   moderation: {
     reports: 'Denúncias',

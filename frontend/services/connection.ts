@@ -1,5 +1,6 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import type { Store } from '@/store/store';
 import { accountApi } from './api/account';
 import { api, TOPICS } from './api/base';
@@ -28,7 +29,12 @@ export function watchConnection({ dispatch, getState, subscribe }: Store): () =>
   };
 
   const timer = setInterval(() => offline && AppState.currentState !== 'background' && void check(), RECHECK_MS);
-  const network = addNetworkStateListener(() => void dispatch(checkServer()));
+  let lastNetwork: NetworkState | undefined;
+  const network = addNetworkStateListener((state) => {
+    // Android reports every change of signal strength.
+    if (!shallowEqual(state, lastNetwork)) void dispatch(checkServer());
+    lastNetwork = state;
+  });
   const stopReturns = onReturnToApp(() => dispatch(refreshEverything()));
   const unsubscribe = subscribe(() => {
     const backOnline = offline && !getState().notices.offline;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/locales/i18n';
@@ -12,6 +13,17 @@ Notifications.setNotificationHandler({
   }),
 });
 
+const ASKED = 'asked-about-pushes';
+
+/** Asks once. A new Android install says `denied` just as after a refusal, so the app remembers having asked. */
+async function isAllowed(): Promise<boolean> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || (await AsyncStorage.getItem(ASKED))) return granted;
+  const answer = await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(ASKED, 'yes');
+  return answer.granted;
+}
+
 let lastOpened: string | undefined;
 
 export const pushGateway: PushGateway = {
@@ -24,9 +36,7 @@ export const pushGateway: PushGateway = {
           importance: Notifications.AndroidImportance.DEFAULT,
         });
       }
-      const present = await Notifications.getPermissionsAsync();
-      const { granted } = present.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : present;
-      return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+      return (await isAllowed()) ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
     } catch {
       // Expo Go, and Android builds without Firebase, have no token to give.
       return null;
@@ -41,7 +51,11 @@ export const pushGateway: PushGateway = {
       if (!request || request.identifier === lastOpened) return;
       lastOpened = request.identifier;
       Notifications.clearLastNotificationResponse();
-      handler(request.content.data ?? {});
+      // iOS fills `data` only from a payload's `body`, and gives the whole payload on the trigger.
+      handler({
+        ...(request.trigger as Notifications.PushNotificationTrigger | null)?.payload,
+        ...request.content.data,
+      });
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
     open(Notifications.getLastNotificationResponse());

@@ -9,7 +9,8 @@ export async function readSecret(name: string): Promise<string | null> {
 }
 
 export async function writeSecret(name: string, value: string) {
-  await SecureStore.setItemAsync(name, value);
+  // By default iOS cannot read it while the phone is locked, and a token that cannot be read signs the person out.
+  await SecureStore.setItemAsync(name, value, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
   await AsyncStorage.setItem(markOf(name), 'yes');
 }
 

@@ -9,15 +9,30 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' 
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (count) => Uint8Array.from(require('node:crypto').randomBytes(count)),
 }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
 jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
-jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ requestMediaLibraryPermissionsAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(), openBrowserAsync: jest.fn(async () => {}) }));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('@rnmapbox/maps', () => ({
+  setAccessToken: jest.fn(async () => {}),
+  setTelemetryEnabled: jest.fn(),
+  ...Object.fromEntries(['MapView', 'Camera', 'ShapeSource', 'CircleLayer', 'SymbolLayer'].map((name) => [name, name])),
+  StyleURL: {},
+}));
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.mock('expo-linking', () => ({
   createURL: (path) => `nightlife://${path.replace(/^\//, '')}`,
@@ -40,6 +55,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: async () => {},
   unregisterForNotificationsAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse() {},

@@ -1,13 +1,14 @@
 import { EventEmitter } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { App } from '@/app';
+import { keychainOf } from './devices';
 
 export const CARD = {
   id: 'night-1',
@@ -74,7 +75,7 @@ export function setUpPhone() {
     const card = { ...CARD };
     const answers = {
       'GET /health': () => ({}),
-      'GET /config': () => ({ mapboxToken: 'pk.test' }),
+      'GET /config': () => ({ mapboxToken: 'pk.web', mapboxPhoneToken: 'pk.phones' }),
       'POST /auth/session': () => ({ token: 'new token' }),
       'GET /me': () => me,
       'PATCH /me': (changes) => Object.assign(me, changes),
@@ -104,7 +105,7 @@ export function setUpPhone() {
       }),
       'POST /nights/night-1/going': () => Object.assign(card, { going: true, goingCount: card.goingCount + 1 }),
     };
-    Object.assign(phone, { system, keychain, me, card, answers, calls: [], sockets: [] });
+    Object.assign(phone, { system, keychain, me, card, answers, calls: [], sockets: [], locked: false });
     phone.callsTo = (route) => phone.calls.filter((call) => call.route === route);
 
     global.fetch = async (...given) => {
@@ -132,15 +133,14 @@ export function setUpPhone() {
     jest
       .spyOn(AppState, 'addEventListener')
       .mockImplementation((event, handler) => listenable(system, `app ${event}`)(handler));
-    SecureStore.getItemAsync.mockImplementation(async (name) => keychain.get(name) ?? null);
-    SecureStore.setItemAsync.mockImplementation(async (name, value) => void keychain.set(name, value));
-    SecureStore.deleteItemAsync.mockImplementation(async (name) => void keychain.delete(name));
+    keychainOf(phone);
+    addNetworkStateListener.mockImplementation(listenable(system, 'network'));
     Linking.getInitialURL.mockResolvedValue(null);
     Linking.useLinkingURL.mockReturnValue(null);
     Linking.addEventListener.mockImplementation((_, handler) => listenable(system, 'link')(handler));
     Location.hasServicesEnabledAsync.mockResolvedValue(true);
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
-    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: false });
     Notifications.getLastNotificationResponse.mockReturnValue(null);
     Notifications.addNotificationResponseReceivedListener.mockImplementation(listenable(system, 'push'));
   });
@@ -154,6 +154,10 @@ export function setUpPhone() {
   phone.wait = (ms = 500) => act(() => jest.advanceTimersByTimeAsync(ms));
   phone.emit = async (emitter, ...event) => {
     await act(async () => void emitter.emit(...event));
+    await phone.wait();
+  };
+  phone.press = async (...which) => {
+    fireEvent.press(control(...which));
     await phone.wait();
   };
   phone.cutNetwork = () => Object.keys(phone.answers).forEach((route) => delete phone.answers[route]);

@@ -1,3 +1,4 @@
+import { LIMITS } from '@nightlife/contract';
 import sharp, { type Metadata } from 'sharp';
 import { invalid } from '@/foundation/problem';
 
@@ -5,7 +6,6 @@ const MOST_PIXELS = 120_000_000;
 const MOST_DECODED_BYTES = 150_000_000;
 // About how many rows are held at a time of an image that can be read from top to bottom.
 const STREAMED_ROWS = 1000;
-const LONG_EDGE = 1600;
 const THUMBNAIL = { width: 228, height: 288 };
 
 // Every upload is seen once, so there is nothing to gain from keeping it in memory.
@@ -37,7 +37,7 @@ export async function prepareImage(upload: Buffer): Promise<PosterImages> {
 
   const image = await open()
     .autoOrient()
-    .resize(LONG_EDGE, LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .resize(LIMITS.posterEdge, LIMITS.posterEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .jpeg({ quality: 82, progressive: true })

@@ -20,6 +20,8 @@ import { withDoor } from '@/utils/address-text';
 import { readCoordinates } from '@/utils/coordinates';
 import { isPinConfirmed, type NightFormValues } from '@/utils/night-form-values';
 
+const VENUE_ACCURACY_M = 100;
+
 const pointText = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** The venue's address and its point: from the address search, pasted coordinates or the organizer's position. */
@@ -84,7 +86,8 @@ function PointChoices() {
     const timeout = new Promise<'noFix'>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, 'noFix'));
     const reading = await Promise.race([readPosition({ ask: true, exact: true }), timeout]);
     if (typeof reading === 'string') place.refuse(t(`place.${reading}`));
-    else await choosePoint(reading);
+    else if (reading.accuracyM > VENUE_ACCURACY_M) place.refuse(t('editor.positionApproximate'));
+    else await choosePoint({ lat: reading.lat, lng: reading.lng });
     setLocating(false);
   }
 

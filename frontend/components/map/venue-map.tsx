@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { NativeModules, useColorScheme } from 'react-native';
+import { useTileDeadline } from '@/hooks/use-tile-deadline';
 import { layout, usePalette } from '@/styles/theme';
 import type { VenueMapProps } from './map-props';
 
@@ -27,6 +28,7 @@ export function VenueMap({ token, bounds: [[south, west], [north, east]], venues
   const ready = useMapboxReady(token);
   const { highlight, onHighlight } = usePalette();
   const styleURL = useColorScheme() === 'dark' ? StyleURL.Dark : StyleURL.Street;
+  const onLoaded = useTileDeadline(onFailure);
   if (!ready) return null;
 
   const moves = Boolean(onPick);
@@ -45,7 +47,7 @@ export function VenueMap({ token, bounds: [[south, west], [north, east]], venues
       zoomEnabled={moves}
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapLoadingError={onFailure}
+      onDidFinishLoadingStyle={onLoaded}
     >
       <Camera bounds={{ sw: [west, south], ne: [east, north] }} animationDuration={0} />
       <ShapeSource

@@ -2,16 +2,14 @@ import { circleMarker, divIcon, layerGroup, type LatLngTuple } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapContainer, Marker, Polygon, TileLayer, Tooltip, useMap, useMapEvent, ZoomControl } from 'react-leaflet';
-import { useColorScheme } from 'react-native';
+import { MapContainer, Marker, Polygon, Tooltip, useMap, useMapEvent, ZoomControl } from 'react-leaflet';
 import outline from '@/assets/portugal-outline.json';
 import { useCities } from '@/hooks/use-me';
 import { TOUCH, usePalette } from '@/styles/theme';
 import type { Venue } from '@/utils/venues';
 import type { VenueMapProps } from './map-props';
+import { MapboxTiles } from './mapbox-tiles';
 
-const TILE_CREDIT =
-  '© <a href="https://www.mapbox.com/about/maps/">Mapbox</a> © <a href="https://www.openstreetmap.org/copyright">OpenStreetMap</a>';
 const NAMES_FROM_ZOOM = 8;
 // Without streets, a closer view would show nothing but land.
 const OUTLINE_FIT_ZOOM = 8;
@@ -24,7 +22,6 @@ export const canDrawMap = (_token: string | null) => true;
 export function VenueMap({ token, bounds, venues, onPick, onFailure }: VenueMapProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const tileStyle = useColorScheme() === 'dark' ? 'dark-v11' : 'streets-v12';
   const moves = Boolean(onPick);
   const gestures = {
     dragging: moves,
@@ -49,11 +46,7 @@ export function VenueMap({ token, bounds, venues, onPick, onFailure }: VenueMapP
         {moves && <ZoomControl zoomInTitle={t('map.zoomIn')} zoomOutTitle={t('map.zoomOut')} />}
         <Framing bounds={bounds} maxZoom={token ? undefined : OUTLINE_FIT_ZOOM} />
         {token ? (
-          <TileLayer
-            url={`https://api.mapbox.com/styles/v1/mapbox/${tileStyle}/tiles/256/{z}/{x}/{y}@2x?access_token=${encodeURIComponent(token)}`}
-            attribution={TILE_CREDIT}
-            eventHandlers={{ tileerror: onFailure }}
-          />
+          <MapboxTiles token={token} onFailure={onFailure} />
         ) : (
           <>
             <Polygon

@@ -7,6 +7,7 @@ import { GUTTER, layout, RADII, themedStyles } from '@/styles/theme';
 import { Button, IconButton } from './button';
 import { FieldError } from './fields';
 import { Heading, Words } from './text';
+import { Toast } from './toast';
 
 interface DialogProps {
   title: string;
@@ -32,6 +33,7 @@ export function Dialog({ title, onClose, children }: DialogProps) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <Toast />
     </Modal>
   );
 }

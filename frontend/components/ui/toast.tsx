@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -8,10 +8,28 @@ import { Words } from './text';
 
 const SHOWN_MS = 4000;
 
+// A dialog is a window of its own, over the app's. Each holds a Toast, and only the one mounted last shows.
+const mounted: ((isTop: boolean) => void)[] = [];
+const raiseLast = () => mounted.forEach((setIsTop, at) => setIsTop(at === mounted.length - 1));
+
+function useIsTop(): boolean {
+  const [isTop, setIsTop] = useState(false);
+  useEffect(() => {
+    mounted.push(setIsTop);
+    raiseLast();
+    return () => {
+      mounted.splice(mounted.indexOf(setIsTop), 1);
+      raiseLast();
+    };
+  }, []);
+  return isTop;
+}
+
 export function Toast() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const toast = useAppSelector((state) => state.notices.toast);
+  const isTop = useIsTop();
+  const toast = useAppSelector((state) => (isTop ? state.notices.toast : undefined));
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
