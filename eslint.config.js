@@ -15,12 +15,21 @@ const FEATURES = [
   'friends',
   'going',
   'detail',
+  'pages',
   'today',
   'organizing',
   'moderation',
   'users',
 ];
 const LAYERS = ['foundation', 'database', 'features/routing', ...FEATURES.map((name) => `features/${name}`), 'server'];
+
+// The app's modules that bring zod with them, and the files that may import it or them.
+const FORM_MODULES = ['night-form-values', 'use-night-form', 'night-editor', 'about-you-form'];
+const FORM_FILES = [
+  ...FORM_MODULES.map((name) => `frontend/**/${name}.*`),
+  'frontend/components/editor/**',
+  'frontend/screens/{editor,onboarding}.tsx',
+];
 
 const IMPORT_ORDER = {
   groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
@@ -70,6 +79,25 @@ export default defineConfig([
     files: ['backend/features/*/**/*.ts'],
     ignores: FEATURES.map((name) => `backend/features/${name}/**`),
     rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message: 'Add this feature to FEATURES.' }] },
+  },
+  // The schemas and zod would add a third to the web app's first load. Only forms, which load later, may import them.
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', ...FORM_FILES],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: `^(zod|@nightlife/contract(/(index|endpoints|schemas|field-faults).*)?$)|/(${FORM_MODULES.join('|')})$`,
+              allowTypeImports: true,
+              message: 'This brings zod. Import only types from it, or values from @nightlife/contract/vocabulary.',
+            },
+          ],
+        },
+      ],
+    },
   },
   // Outside the app there is no React, and `useSite` and Playwright's `use` are not hooks.
   {

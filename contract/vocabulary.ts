@@ -60,6 +60,7 @@ export type DecisionKind = (typeof DECISIONS)[number];
 
 export const LANGUAGE_TAGS = ['pt-PT', 'en'] as const;
 export type Language = (typeof LANGUAGE_TAGS)[number];
+export const LANGUAGE_NAMES: Record<Language, string> = { 'pt-PT': 'Português', en: 'English' };
 
 export const PUSH_PLATFORMS = ['ios', 'android'] as const;
 export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
@@ -67,6 +68,13 @@ export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 export const APP_NAME = 'Nightlife Guide';
 export const API_PREFIX = '/api/v1';
 export const APP_REDIRECT_URI = 'nightlife://auth';
+/** Before a night's link, it opens the web app in place of the night's public page. */
+export const IN_APP_PREFIX = '/app';
+/** Where a device keeps its session token. A night's public page looks for it too. */
+export const SESSION_KEY = 'session-token';
+
+export const LEGAL_PAGES = ['privacy', 'terms', 'delete-account', 'credits'] as const;
+export type LegalPage = (typeof LEGAL_PAGES)[number];
 
 export const LIMITS = {
   minimumAge: 16,

@@ -42,6 +42,8 @@ for (const [look, { words, ...options }] of Object.entries(LOOKS)) {
     await audit(welcome, 'welcome', button(welcome, words.common.continue));
     const [hosted] = await Promise.all([welcome.waitForEvent('popup'), button(welcome, words.common.continue).click()]);
     await audit(hosted, 'sign-in', hosted.locator('form'));
+    await welcome.goto(`/nights/${night.id}`);
+    await audit(welcome, 'link', welcome.locator('time'));
     const onboarding = await open(await site.account(), options);
     await button(onboarding, words.common.continue).click();
     await audit(onboarding, 'onboarding', onboarding.getByRole('alert'));
@@ -57,7 +59,8 @@ for (const [look, { words, ...options }] of Object.entries(LOOKS)) {
       ['profile', '/profile', page.getByText('Universidade de Coimbra')],
       ['friends', '/profile/friends', page.getByText('Test Friend')],
       ['alerts', '/profile/alerts', page.getByText('Test night')],
-      ['privacy', '/privacy', page.getByText(words.privacy.seenTitle)],
+      ['terms', '/legal/terms', page.locator('li')],
+      ['invite', `/invite/${site.host.id}`, page.getByText('Test Organizer')],
       ['my-nights', '/my-nights', cards(page)],
       ['editor', `/editor/${own.id}`, field(page, words.editor.title)],
       ['search', '/search', field(page, words.search.label)],

@@ -175,11 +175,12 @@ test('Duplicate makes an eight-night week in under 50 interactions, and My Night
   site.setClock('2027-01-16T12:00Z');
   const page = await open(site.host, { path: '/my-nights', viewport: { width: 390, height: 2400 } });
 
-  // Three for each copy, after the sixteen that the first night takes.
+  // Four for each copy, after the seventeen that the first night takes.
   for (let day = 2; day <= 8; day++) {
     await button(page, `Duplicate, Day ${day - 1}`).click();
     await field(page, 'Title').fill(`Day ${day}`);
     await button(page, 'Publish').click();
+    await button(page, 'Done').click();
   }
   const days = [1, 2, 3, 4, 5, 6, 7, 8].map((day) => new RegExp(`Day ${day}.* ${21 + day} Jan, 22:00`));
   await expect(cards(page)).toContainText(['Unfinished', /Thursdays.*every Thursday/, ...days, 'Long gone']);

@@ -47,7 +47,8 @@ test('a new organizer publishes with an image file and a typed address, and a st
   // The server stores the night, but its answer is lost.
   await page.route('**/api/v1/nights', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Publish').click();
-  await expect(text(page, 'Published', { exact: true })).toBeVisible();
+  await expect(text(page, 'Its link opens only for people at the universities')).toBeVisible();
+  await confirm(page, 'Done');
   await expect(cards(page)).toHaveText([/Café & Cª.*0 going/]);
 
   const student = await open(await site.member({ locationEnabled: true, university: 'UC' }), {

@@ -14,6 +14,8 @@ export default defineConfig({
     locale: 'en-GB',
     // Not Portugal's, to show that times follow the venue and not the device.
     timezoneId: 'Europe/Madrid',
+    // `page.route` does not see what a service worker fetches. installed-app.spec.ts allows it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM ?? execSync('command -v chromium').toString().trim() },
   },

@@ -142,6 +142,8 @@ for (const popups of ['allowed', 'blocked']) {
     const { id } = await site.publish({ title: '<b>Linked</b> {{night}}' });
     const { username } = await site.member();
     const page = await open(undefined, { path: `/nights/${id}` });
+    await page.getByRole('link', { name: 'Sign in to see who is going' }).click();
+    await expect(button(page, 'Continue')).toBeVisible();
     if (popups === 'blocked') {
       await page.evaluate(() => (window.open = () => null));
       await button(page, 'Continue').click();

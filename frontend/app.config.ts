@@ -25,7 +25,7 @@ export default {
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
-  web: { output: 'single', favicon: './assets/icon.png', themeColor: TEAL },
+  web: { output: 'single', themeColor: TEAL },
   plugins: [
     // Built with the iOS 27 SDK, an app without scenes stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -8,14 +7,11 @@ import { IconFont } from '@/components/ui/icon';
 import { Crashed } from '@/components/ui/states';
 import { Toast } from '@/components/ui/toast';
 import { Entrance } from '@/navigation/entrance';
-import { startApp } from '@/services/start-app';
-import { createStore } from '@/store/store';
+import type { Store } from '@/store/store';
 import { layout, SchemeContext } from '@/styles/theme';
 
-export function App() {
-  const [store] = useState(createStore);
+export function App({ store }: { store: Store }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  useEffect(() => startApp(store), [store]);
   return (
     <Provider store={store}>
       <IconFont>

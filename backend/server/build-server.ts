@@ -108,6 +108,6 @@ export async function buildServer({
   });
   await registerApiDocs(app);
   await app.register(async (api) => registerApi(api, context), { prefix: API_PREFIX });
-  await app.register((scope) => registerWebApp(scope, settings));
+  await app.register((scope) => registerWebApp(scope, context));
   return { app, context, metrics };
 }

@@ -1,12 +1,17 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { registerPublicPages } from '@/features/pages/routes';
+import type { Services } from '@/features/routing';
 import { WEB_APP_FOLDER } from '@/foundation/paths';
 import { notFound } from '@/foundation/problem';
-import type { Settings } from '@/foundation/settings';
 
-/** Serves the web build: its files, which are named by their content, and its page for every link of the app. */
-export async function registerWebApp(app: FastifyInstance, { publicUrl }: Settings) {
+const NAMED_BY_CONTENT = /^(_expo|assets)\//;
+const FIXED_NAMES = /^(manifest\.webmanifest|service-worker\.js|icons\/\d+\.png)$/;
+
+/** Serves the public pages and the web build: its files, and its page for every other link of the app. */
+export async function registerWebApp(app: FastifyInstance, services: Services) {
+  const { publicUrl } = services.settings;
   await app.register(helmet, {
     // The sign-in pop-up must be able to reach the window that opened it.
     crossOriginOpenerPolicy: false,
@@ -22,13 +27,15 @@ export async function registerWebApp(app: FastifyInstance, { publicUrl }: Settin
   });
   await app.register(staticFiles, { root: WEB_APP_FOLDER, serve: false, preCompressed: true });
 
+  registerPublicPages(app, services);
+
   app.get<{ Params: { '*': string } }>('/*', { compress: false, schema: { hide: true } }, (request, reply) => {
     const path = request.params['*'];
     if (path.startsWith('api/')) throw notFound('route');
     // The file sent depends on it, and @fastify/static does not say so.
     reply.header('vary', 'accept-encoding');
-    if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    if (path === 'favicon.ico') return reply.sendFile(path, { maxAge: '1d' });
+    if (NAMED_BY_CONTENT.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    if (FIXED_NAMES.test(path)) return reply.sendFile(path, { maxAge: 0 });
     // Sign-in returns only to the public address, and browsers treat these two names as different sites.
     if (request.hostname === '127.0.0.1' && new URL(publicUrl).hostname === 'localhost') {
       return reply.redirect(publicUrl + request.url);

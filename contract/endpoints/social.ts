@@ -18,6 +18,14 @@ export const socialEndpoints = {
     query: z.object({ q: searchText.min(LIMITS.peopleQuery) }),
     response: listOf(person),
   },
+  readPerson: {
+    route: 'GET /users/:id',
+    summary: 'The person behind an invitation link, if a search would find them',
+    access: 'member',
+    rate: 'search',
+    params: idParams,
+    response: person,
+  },
   readFriends: {
     route: 'GET /friends',
     summary: 'Your friends and open requests',

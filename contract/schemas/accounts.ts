@@ -73,6 +73,7 @@ export const profileChanges = z
   .strictObject({
     displayName: line(LIMITS.displayName),
     birthDate: calendarDate,
+    acceptTerms: z.literal(true),
     universityId: id.nullable(),
     cityId: id.nullable(),
     locationEnabled: z.boolean(),

@@ -47,5 +47,6 @@ export async function signUp(page, username) {
 export async function fillAboutYou(page, [day, month, year]) {
   for (const [label, value] of Object.entries({ 'Display name': 'New Person', Day: day, Month: month, Year: year }))
     await field(page, label).fill(value);
+  await page.getByRole('switch', { name: 'I accept the terms' }).check();
 }
 export const confirm = (page, name) => button(page.getByRole('dialog'), name).click();

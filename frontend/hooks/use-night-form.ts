@@ -14,7 +14,7 @@ import {
   valuesOf,
   type NightFormValues,
 } from '@/utils/night-form-values';
-import { useSaveNight } from './use-save-night';
+import { useSaveNight, type SaveOutcome } from './use-save-night';
 import { useAppDispatch } from './use-store';
 
 type Status = 'draft' | 'published';
@@ -34,6 +34,7 @@ export function useNightForm(
   const [rereadNight] = organizingApi.useRereadNightMutation();
   const [night, setNight] = useState(opened);
   const [progress, setProgress] = useState<'editing' | 'saving' | 'unanswered' | 'saved'>('editing');
+  const [justPublished, setJustPublished] = useState<NightView>();
   const [notice, setNotice] = useState<string>();
   const busy = useRef(false);
 
@@ -66,10 +67,8 @@ export function useNightForm(
     };
   }
 
-  /** Fills the form from the night as it now is, under what was typed. Resolves to whether that leaves nothing to save. */
-  async function catchUp(shown: NightView, status?: Status): Promise<boolean | undefined> {
-    const { data: fresh } = await rereadNight({ id: shown.id, sequence: shown.sequence });
-    if (!fresh) return undefined;
+  /** Fills the form from the night as it now is, under what was typed. Returns whether that leaves nothing to save. */
+  function catchUp(shown: NightView, fresh: NightView, status?: Status): boolean {
     const values = { ...valuesOf(fresh), ...typedSince(shown, form.getValues()) };
     setNight(fresh);
     form.reset(valuesOf(fresh));
@@ -77,27 +76,30 @@ export function useNightForm(
     return Object.keys(changesTo(fresh, values)).length === 0 && (status ?? fresh.status) === fresh.status;
   }
 
-  /** Resolves to whether the night is saved after all, as it is when only the answer to an earlier attempt was lost. */
-  async function recover(error: unknown, status?: Status): Promise<boolean> {
+  /** Resolves to the night if it is saved after all, as it is when only the answer to an earlier attempt was lost. */
+  async function recover(error: unknown, status?: Status): Promise<NightView | undefined> {
     const { code, fields } = asRefusal(error);
     if (night && (code === 'night_edited' || code === 'night_started')) {
-      const nothingLeft = await catchUp(night, status);
-      if (nothingLeft) return true;
-      setNotice(nothingLeft === undefined ? t('problems.wrong_state') : t(`editor.${code}`));
+      const { data: fresh } = await rereadNight({ id: night.id, sequence: night.sequence });
+      if (fresh && catchUp(night, fresh, status)) return fresh;
+      setNotice(fresh ? t(`editor.${code}`) : t('problems.wrong_state'));
     } else if (fields) show(messagesOf(fields, code === 'invalid' ? undefined : () => refusalText(error)));
     else setNotice(code === 'offline' ? t('editor.unanswered') : refusalText(error));
-    return false;
+    return undefined;
   }
 
   async function send(values: NightFormValues, status?: Status): Promise<typeof progress> {
     const changes = night && changesTo(night, values);
     const unchanged = changes && Object.keys(changes).length === 0 && status !== 'published';
-    const outcome = unchanged
+    const outcome: SaveOutcome | undefined = unchanged
       ? {}
       : await (changes ? update(night, { ...changes, status }) : create({ ...bodyOf(values), status }));
     if (!outcome) return 'editing';
-    if (!outcome.error || (await recover(outcome.error, status))) return 'saved';
-    return asRefusal(outcome.error).code === 'offline' ? 'unanswered' : 'editing';
+    const saved = outcome.error ? await recover(outcome.error, status) : (outcome.data ?? night);
+    if (!saved) return asRefusal(outcome.error).code === 'offline' ? 'unanswered' : 'editing';
+    if (status === 'published') setJustPublished(saved);
+    else dispatch(toastShown(t('common.saved')));
+    return 'saved';
   }
 
   async function save(status?: Status) {
@@ -113,8 +115,7 @@ export function useNightForm(
     const reached = await send(values, status);
     busy.current = false;
     setProgress(reached);
-    if (reached === 'saved') dispatch(toastShown(t(status === 'published' ? 'editor.published' : 'common.saved')));
   }
 
-  return { form, night, save, progress, notice, ...questions };
+  return { form, night, save, progress, justPublished, notice, ...questions };
 }

@@ -4,7 +4,7 @@ import type { StackRoutes } from '@/navigation/routes';
 import { nightsApi, type NightView } from '@/services/api/nights';
 import { keptCard, shownToday } from '@/services/api/today';
 import { serverTime } from '@/services/clock';
-import { asRefusal } from '@/services/refusals';
+import { isMissing } from '@/services/refusals';
 import { useKeptFresh } from './use-kept-fresh';
 import { useWatchedNights } from './use-live-counts';
 import { useAppSelector } from './use-store';
@@ -24,7 +24,7 @@ export function useNight(id: string, date?: string) {
     if (movedTo && movedTo !== date) navigation.setParams({ date: movedTo });
   }, [movedTo, date, navigation]);
 
-  const missing = query.error !== undefined && ['not_found', 'invalid'].includes(asRefusal(query.error).code);
+  const missing = isMissing(query.error);
   const loaded =
     query.currentData ?? (query.data?.id === id && query.data.occurrenceDate === date ? query.data : undefined);
   const fromCard: NightView | undefined = card && {

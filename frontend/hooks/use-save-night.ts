@@ -7,6 +7,11 @@ import { randomUUID } from '@/utils/random-uuid';
 import { useQuestion } from './use-question';
 import { useUntilAnswered } from './use-until-answered';
 
+export interface SaveOutcome {
+  data?: NightView;
+  error?: unknown;
+}
+
 /** Sends a night to the server, after asking which dates an edit is for and whether it may cost people their marks. */
 export function useSaveNight() {
   const untilAnswered = useUntilAnswered();
@@ -22,7 +27,7 @@ export function useSaveNight() {
     untilAnswered(() => createNight({ body: { ...body, requestKey } }));
 
   /** Resolves to nothing if the organizer backed out. */
-  async function update(night: NightView, changes: NightChanges): Promise<{ error?: unknown } | undefined> {
+  async function update(night: NightView, changes: NightChanges): Promise<SaveOutcome | undefined> {
     const { id, version } = night;
     if (night.status === 'draft') return untilAnswered(() => updateNight({ id, body: { ...changes, version } }));
 

@@ -19,6 +19,7 @@ export const english = {
     offlineSince: 'Offline · updated {{age}}',
     earlierChips: 'Earlier choices',
     moreChips: 'More choices',
+    done: 'Done',
   },
   tabs: {
     Today: 'Today',
@@ -55,6 +56,9 @@ export const english = {
     university: 'University (optional)',
     universityHint: 'Name, initials or school',
     universityUnchosen: 'Pick your university from the list, or clear this to skip it.',
+    acceptTerms: 'I accept the terms',
+    termsHint: 'Nothing illegal, hateful, sexual or false may be posted.',
+    termsNeeded: 'Accept the terms to continue.',
   },
   place: {
     title: 'Where are you going out?',
@@ -124,6 +128,7 @@ export const english = {
     moreDates: 'More dates',
     missingDate: '“{{title}}” is not on that date. It may have been moved or cancelled.',
     seeDate: 'See {{date}}',
+    enlarge: 'Enlarge the poster',
   },
   status: {
     draft: 'Draft',
@@ -207,7 +212,6 @@ export const english = {
       'Publish only real nights that you have the right to announce, with posters that you may use. Keep their time and place up to date. Moderators may hide a night that is reported.',
     acceptTerms: 'Accept the terms',
     moderation: 'Moderation',
-    privacy: 'Your data',
     signOut: 'Sign out',
     deleteAccount: 'Delete my account',
     deleteWarning:
@@ -240,6 +244,10 @@ export const english = {
     blocked: 'Blocked',
     blockNamed: 'Block {{name}}?',
     blockWarning: 'Any friendship or request between you ends, and neither can find the other. They are not told.',
+    invitation: 'Invitation',
+    invitationHint: 'Once they accept, you each see where the other is going.',
+    ownInvitation: 'This is your own link. Send it to a friend, and accept their request when it comes.',
+    goneInvitation: 'This invitation is no longer available. Ask for a new link, or search by name.',
   },
   alerts: {
     empty: 'No alerts yet. Follow artists and add friends to get some.',
@@ -251,25 +259,6 @@ export const english = {
     artist_nearby: 'Artists playing nearby',
     friend_request: 'Friend requests',
     friend_going: 'Friends going to a night',
-  },
-  privacy: {
-    storedTitle: 'What is stored',
-    stored:
-      "Your username, a hash of your password, your name, birth date, university and city, the nights you mark, your friends, the people you block, the artists you follow, your reports and alerts, and your phone's push token. If you organize, your nights and posters too. Reports of you, and moderators' decisions about you or your nights, are kept with your account.",
-    seenTitle: 'Who sees it',
-    seen: "Anyone with an account can find your name and tag, unless one of you blocked the other. Only your friends see where you are going. Everyone else, organizers and moderators included, sees only counts. Moderators see the name of a night's organizer and of a reported person. They read reports without their author's name, and can suspend an author without learning it.",
-    locationTitle: 'Your location',
-    location:
-      'It is rounded to about 100 m, used to order the list, and never stored. Only the nearest city is saved. Map pictures come from Mapbox, which sees the area that you look at.',
-    deletionTitle: 'Deleting it',
-    deletion:
-      'Deleting your account takes you out of every count and list at once, and erases the rest within a day. If that cancels a night of yours, those who were going keep an alert with its title and date.',
-    creditsTitle: 'Address and map data',
-    credits:
-      "Addresses: Instituto Nacional de Estatística, I.P., Base Nacional de Moradas. © OpenStreetMap contributors (ODbL). Contains data from Carris Metropolitana (ODbL and CC BY 4.0). Geographic information provided by the Directorate-General of the Territory (DGT). Data from Who's On First (https://whosonfirst.org/docs/licenses/), GeoNames (CC BY), Quattroshapes (CC BY) and Eurostat. Institution names from the Direção-Geral do Ensino Superior (DGES) and the Research Organization Registry (CC0). The data has been modified.",
-    limitsTitle: 'Daily limits',
-    limits:
-      'Nights, drafts, new artists, posters, reports and changes of university are limited each day, so the time of each is kept for a day. When a sign-in fails, or an account under a week old publishes, a keyed hash of the network address is kept for up to a day. The address itself is never stored.',
   },
   editor: {
     newNight: 'New night',
@@ -464,6 +453,21 @@ export const english = {
     lift: 'Suspension lifted',
     merge_artist: 'Artists merged',
     remove_artist: 'Artist removed',
+  },
+  share: {
+    share: 'Share',
+    copied: 'Link copied',
+    failed: 'It could not be shared. The link is {{url}}',
+    invitation: 'Add me on Nightlife Guide to see where I am going.',
+    invite: 'Invite a friend',
+    publishedOpen: 'Anyone with its link can see this night, even without an account.',
+    publishedLimited: 'Its link opens only for people at the universities that you chose.',
+  },
+  legal: {
+    privacy: 'Privacy',
+    terms: 'Terms',
+    'delete-account': 'Deleting an account',
+    credits: 'Data credits',
   },
   problems: {
     offline: 'The server could not be reached. Check your connection and try again.',

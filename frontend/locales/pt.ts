@@ -21,6 +21,7 @@ export const portuguese: typeof english = {
     offlineSince: 'Sem ligação · atualizado {{age}}',
     earlierChips: 'Opções anteriores',
     moreChips: 'Mais opções',
+    done: 'Concluir',
   },
   tabs: {
     Today: 'Hoje',
@@ -57,6 +58,9 @@ export const portuguese: typeof english = {
     university: 'Universidade (opcional)',
     universityHint: 'Nome, sigla ou faculdade',
     universityUnchosen: 'Escolhe a tua universidade na lista, ou apaga o texto para continuar sem ela.',
+    acceptTerms: 'Aceito os termos',
+    termsHint: 'Não podes publicar nada ilegal, de ódio, sexual ou falso.',
+    termsNeeded: 'Aceita os termos para continuares.',
   },
   place: {
     title: 'Onde vais sair?',
@@ -126,6 +130,7 @@ export const portuguese: typeof english = {
     moreDates: 'Mais datas',
     missingDate: '“{{title}}” não acontece nessa data. Pode ter mudado de dia ou sido cancelada.',
     seeDate: 'Ver {{date}}',
+    enlarge: 'Ampliar o cartaz',
   },
   status: {
     draft: 'Rascunho',
@@ -210,7 +215,6 @@ export const portuguese: typeof english = {
       'Publica apenas noites reais que tenhas o direito de anunciar, com cartazes que possas usar. Mantém a hora e o local atualizados. Os moderadores podem ocultar uma noite denunciada.',
     acceptTerms: 'Aceitar os termos',
     moderation: 'Moderação',
-    privacy: 'Os teus dados',
     signOut: 'Terminar sessão',
     deleteAccount: 'Eliminar a minha conta',
     deleteWarning:
@@ -244,6 +248,10 @@ export const portuguese: typeof english = {
     blockNamed: 'Bloquear {{name}}?',
     blockWarning:
       'A amizade ou o pedido entre vocês termina e deixam de se encontrar na pesquisa. A pessoa não é avisada.',
+    invitation: 'Convite',
+    invitationHint: 'Quando o pedido for aceite, cada um vê onde o outro vai.',
+    ownInvitation: 'Esta ligação é tua. Envia-a a um amigo e aceita o pedido quando chegar.',
+    goneInvitation: 'Este convite já não está disponível. Pede uma nova ligação ou pesquisa pelo nome.',
   },
   alerts: {
     empty: 'Ainda sem alertas. Segue artistas e adiciona amigos para os receberes.',
@@ -255,25 +263,6 @@ export const portuguese: typeof english = {
     artist_nearby: 'Artistas a tocar por perto',
     friend_request: 'Pedidos de amizade',
     friend_going: 'Amigos que vão a uma noite',
-  },
-  privacy: {
-    storedTitle: 'O que guardamos',
-    stored:
-      'O teu nome de utilizador, um hash da palavra-passe, o nome, a data de nascimento, a universidade e a cidade, as noites a que vais, os teus amigos, quem bloqueias, os artistas que segues, as tuas denúncias e alertas e o token de notificações do telemóvel. Se organizares, também as tuas noites e cartazes. As denúncias sobre ti e as decisões da moderação sobre ti ou as tuas noites ficam associadas à tua conta.',
-    seenTitle: 'Quem vê',
-    seen: 'Qualquer pessoa com conta pode encontrar o teu nome e a tua tag, a menos que haja um bloqueio entre vocês. Só os teus amigos veem onde vais. Todos os outros, incluindo organizadores e moderadores, veem apenas contagens. Os moderadores veem o nome de quem organiza uma noite e de quem é denunciado. Leem as denúncias sem o nome de quem as fez, e podem suspender essa pessoa sem o ficar a saber.',
-    locationTitle: 'A tua localização',
-    location:
-      'É arredondada a cerca de 100 m, serve para ordenar a lista e nunca é guardada. Só fica guardada a cidade mais próxima. As imagens do mapa vêm da Mapbox, que vê a zona que estás a consultar.',
-    deletionTitle: 'Eliminar os dados',
-    deletion:
-      'Ao eliminares a conta, sais logo de todas as contagens e listas, e o resto é apagado no prazo de um dia. Se isso cancelar uma noite tua, quem ia fica com um alerta com o título e a data.',
-    creditsTitle: 'Dados de moradas e mapas',
-    credits:
-      "Moradas: Instituto Nacional de Estatística, I.P., Base Nacional de Moradas. © Contribuidores do OpenStreetMap (ODbL). Contém dados da Carris Metropolitana (ODbL e CC BY 4.0). Informação geográfica cedida pela Direção-Geral do Território (DGT). Dados de Who's On First (https://whosonfirst.org/docs/licenses/), GeoNames (CC BY), Quattroshapes (CC BY) e Eurostat. Nomes de instituições da Direção-Geral do Ensino Superior (DGES) e do Research Organization Registry (CC0). Os dados foram modificados.",
-    limitsTitle: 'Limites diários',
-    limits:
-      'As noites, os rascunhos, os artistas novos, os cartazes, as denúncias e as mudanças de universidade têm um limite diário, por isso guardamos a hora de cada um durante um dia. Quando uma entrada falha, ou uma conta com menos de uma semana publica, guardamos até um dia um hash com chave do endereço de rede. O endereço em si nunca é guardado.',
   },
   editor: {
     newNight: 'Nova noite',
@@ -470,6 +459,21 @@ export const portuguese: typeof english = {
     lift: 'Suspensão levantada',
     merge_artist: 'Artistas juntos',
     remove_artist: 'Artista removido',
+  },
+  share: {
+    share: 'Partilhar',
+    copied: 'Ligação copiada',
+    failed: 'Não foi possível partilhar. A ligação é {{url}}',
+    invitation: 'Adiciona-me no Nightlife Guide para veres onde vou.',
+    invite: 'Convidar um amigo',
+    publishedOpen: 'Quem tiver a ligação pode ver esta noite, mesmo sem conta.',
+    publishedLimited: 'A ligação só abre para quem é das universidades que escolheste.',
+  },
+  legal: {
+    privacy: 'Privacidade',
+    terms: 'Termos',
+    'delete-account': 'Eliminar a conta',
+    credits: 'Créditos dos dados',
   },
   problems: {
     offline: 'Não foi possível contactar o servidor. Verifica a ligação e tenta de novo.',

@@ -2,8 +2,9 @@ import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { Failure, Loading } from '@/components/ui/states';
 import { useOffline } from '@/hooks/use-store';
+import { bundles } from '@/services/bundles';
+import { reloadIfOutdated } from '@/services/releases';
 import { useSurfaces } from '@/styles/theme';
-import { bundles } from './bundles';
 
 type Bundles = { [Name in keyof typeof bundles]: Awaited<ReturnType<(typeof bundles)[Name]>> };
 
@@ -14,10 +15,9 @@ async function load<Name extends keyof Bundles>(name: Name) {
 }
 
 /** Fetches what Today does not need, so that it is there if the network goes. */
-export const preloadBundles = () =>
-  load('screens')
-    .then(() => load('map'))
-    .catch(() => {});
+export async function preloadBundles(names = Object.keys(bundles) as (keyof Bundles)[]) {
+  for (const name of names) await load(name).catch(() => {});
+}
 
 /** A component from a bundle that loads later. Unlike `React.lazy`, it can try again after a failure. */
 export function deferred<Name extends keyof Bundles, Member extends keyof Bundles[Name]>(
@@ -33,7 +33,12 @@ export function deferred<Name extends keyof Bundles, Member extends keyof Bundle
     const offline = useOffline();
     const { page } = useSurfaces();
     useEffect(() => {
-      if (!failed || !offline) load(name).then(setBundle, () => setFailed(true));
+      if (failed && offline) return;
+      load(name).then(setBundle, () => {
+        setFailed(true);
+        // A new release has other bundles. A part of a screen is not worth what was typed in the rest.
+        if (!inline) void reloadIfOutdated();
+      });
     }, [failed, offline]);
 
     if (bundle) return createElement(bundle[member] as ComponentType<object>, props as object);

@@ -3,30 +3,27 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { useBackgroundWork } from '@/hooks/use-background-work';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useLocating } from '@/hooks/use-locating';
 import { usePushes } from '@/hooks/use-pushes';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { NightScreen } from '@/screens/night';
+import { useAppSelector } from '@/hooks/use-store';
 import { TodayScreen } from '@/screens/today';
 import { accountApi } from '@/services/api/account';
 import { catalogApi } from '@/services/api/catalog';
 import { friendsApi } from '@/services/api/friends';
 import { queueApi } from '@/services/api/queue';
-import { connectLive } from '@/services/live';
 import { selectMe } from '@/services/profile';
+import { takeNewRelease } from '@/services/releases';
 import { usePalette, useWide } from '@/styles/theme';
-import { deferred, preloadBundles } from './deferred';
+import { deferred } from './deferred';
 import { linking, type StackRoutes, type TabRoutes } from './routes';
 import { TabPill } from './tab-pill';
-
-const PRELOAD_AFTER_MS = 2500;
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const NightScreen = deferred('night', 'NightScreen');
 const MapScreen = deferred('map', 'MapScreen');
 const ArtistsScreen = deferred('screens', 'ArtistsScreen');
 const ArtistScreen = deferred('screens', 'ArtistScreen');
@@ -35,7 +32,7 @@ const SearchScreen = deferred('screens', 'SearchScreen');
 const MyNightsScreen = deferred('screens', 'MyNightsScreen');
 const EditorScreen = deferred('screens', 'EditorScreen');
 const ModerationScreen = deferred('screens', 'ModerationScreen');
-const PrivacyScreen = deferred('screens', 'PrivacyScreen');
+const InviteScreen = deferred('screens', 'InviteScreen');
 
 function Tabs() {
   const wide = useWide();
@@ -56,8 +53,6 @@ function Tabs() {
 
 /** `link` is the last one that a phone received, perhaps before sign-in. The web reads its address bar. */
 export function MainNavigator({ link }: { link: string | null }) {
-  const dispatch = useAppDispatch();
-  const token = useAppSelector((state) => state.session.token);
   const { page } = usePalette();
   useLocating();
   // Held here, outside any screen, so that the badges and names stay current and the device has a copy.
@@ -66,17 +61,13 @@ export function MainNavigator({ link }: { link: string | null }) {
   const moderates = useAppSelector((state) => selectMe(state)?.role === 'moderator');
   useKeptFresh(queueApi.useQueueInfiniteQuery(moderates ? undefined : skipToken));
   catalogApi.useUniversitiesQuery();
-  useEffect(() => (token ? dispatch(connectLive(token)) : undefined), [token, dispatch]);
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const timer = setTimeout(preloadBundles, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useBackgroundWork();
 
   return (
     <NavigationContainer
       linking={{ ...linking, getInitialURL: () => link }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      onStateChange={takeNewRelease}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -87,7 +78,7 @@ export function MainNavigator({ link }: { link: string | null }) {
         <Stack.Screen name="MyNights" component={MyNightsScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -21,7 +21,8 @@ export type StackRoutes = {
   /** `copyOf` starts a new night from that one. */
   Editor: { id?: string; date?: string; copyOf?: string } | undefined;
   Moderation: undefined;
-  Privacy: undefined;
+  /** `id` is that of the person who sent the link. */
+  Invite: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
@@ -46,7 +47,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       MyNights: 'my-nights',
       Editor: 'editor/:id?',
       Moderation: 'moderation',
-      Privacy: 'privacy',
+      Invite: 'invite/:id',
     },
   },
 };

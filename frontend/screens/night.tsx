@@ -5,21 +5,23 @@ import { GoingBar } from '@/components/nights/going-bar';
 import { MissingNight } from '@/components/nights/missing-night';
 import { CrowdPanel, NightHeadline, VenuePanel } from '@/components/nights/night-panels';
 import { ReportButton } from '@/components/nights/report-button';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Panel, Row } from '@/components/ui/rows';
 import { Page, Screen } from '@/components/ui/screen';
 import { Banner, Pending } from '@/components/ui/states';
 import { useMe } from '@/hooks/use-me';
 import { useNight } from '@/hooks/use-night';
 import { useNow } from '@/hooks/use-now';
-import { useOffline } from '@/hooks/use-store';
+import { useAppDispatch, useOffline } from '@/hooks/use-store';
 import { deferred } from '@/navigation/deferred';
 import type { ScreenProps } from '@/navigation/routes';
+import { shareNight } from '@/services/share';
 
 const ModerateButton = deferred('screens', 'ModerateButton', { inline: true });
 
 export function NightScreen({ route: { params }, navigation }: ScreenProps<'Night'>) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { role } = useMe();
   const now = useNow();
   const offline = useOffline();
@@ -36,7 +38,21 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
   const published = night.status === 'published';
   const { own } = night;
   return (
-    <Screen title={t('night.title')} loadedAt={loadedAt} footer={published && <GoingBar night={night} />}>
+    <Screen
+      title={t('night.title')}
+      loadedAt={loadedAt}
+      headerEnd={
+        published && (
+          <IconButton
+            icon="share-social-outline"
+            tone="onChrome"
+            label={t('share.share')}
+            onPress={() => dispatch(shareNight(night))}
+          />
+        )
+      }
+      footer={published && <GoingBar night={night} />}
+    >
       <Page key={night.sequence}>
         {!published && <Banner text={t(night.status === 'hidden' ? 'status.hiddenWhy' : 'status.draft')} />}
         <NightHeadline night={night} />

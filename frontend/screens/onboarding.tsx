@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PlaceChoices } from '@/components/place/place-choices';
 import { AboutYouForm } from '@/components/profile/about-you-form';
-import { SignOutButton } from '@/components/profile/account-actions';
+import { DeleteAccountButton, SignOutButton } from '@/components/profile/account-actions';
 import { Panel } from '@/components/ui/rows';
 import { Page, Screen } from '@/components/ui/screen';
 import { useMe } from '@/hooks/use-me';
@@ -20,6 +20,7 @@ export function OnboardingScreen() {
           <AboutYouForm />
         )}
         <SignOutButton />
+        <DeleteAccountButton />
       </Page>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { LevelPanel } from '@/components/profile/level-panel';
 import { SecurityPanel } from '@/components/profile/security-panel';
 import { AlertSettingsPanel, SettingsPanel } from '@/components/profile/settings-panels';
 import { ChipChoice } from '@/components/ui/chips';
+import { LegalLinks } from '@/components/ui/legal-links';
 import { Page, Screen } from '@/components/ui/screen';
 import { Banner } from '@/components/ui/states';
 import { useKeptFresh } from '@/hooks/use-kept-fresh';
@@ -29,6 +30,7 @@ function YouPart() {
       <SecurityPanel />
       <SignOutButton />
       <DeleteAccountButton />
+      <LegalLinks pages={['privacy', 'terms', 'delete-account', 'credits']} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
+import { LegalLinks } from '@/components/ui/legal-links';
 import { IconLine } from '@/components/ui/rows';
 import { Banner } from '@/components/ui/states';
 import { Heading, Words } from '@/components/ui/text';
@@ -46,7 +47,7 @@ export function WelcomeScreen() {
           {t('welcome.title')}
         </Heading>
       </View>
-      <View style={[styles.body, { paddingBottom: insets.bottom + 24 }]}>
+      <View style={[styles.body, { paddingBottom: insets.bottom + 8 }]}>
         {PROMISES.map(([promise, icon]) => (
           <IconLine key={promise} large icon={icon}>
             <Words style={layout.fill}>{t(`welcome.${promise}`)}</Words>
@@ -66,6 +67,7 @@ export function WelcomeScreen() {
         <Words size="detail" tone="hint" style={layout.centred}>
           {t('welcome.smallPrint')}
         </Words>
+        <LegalLinks />
       </View>
     </ScrollView>
   );

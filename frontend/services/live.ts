@@ -1,16 +1,17 @@
 import type { ClientEvents, GoingUpdate, ServerEvents } from '@nightlife/contract';
 import { LIMITS } from '@nightlife/contract/vocabulary';
-import { io, type Socket } from 'socket.io-client';
+import type { Socket } from 'socket.io-client';
 import { countsHeard } from '@/store/counts';
 import type { Thunk } from '@/store/store';
 import { occurrenceKey } from '@/utils/occurrence-key';
 import { api } from './api/base';
 import { FRIENDSHIP_TOPICS } from './api/friends';
+import { bundles } from './bundles';
 import { checkServer, onReturnToApp, refreshEverything } from './connection';
 import { SERVER_URL } from './server-address';
 
 const LONGEST_WAIT_MS = 20_000;
-const REWATCH_MS = 3000;
+const RETRY_MS = 3000;
 
 let watched: string[] = [];
 let sendWatch = () => {};
@@ -27,13 +28,30 @@ export const watchAgain = () => sendWatch();
 /** Keeps a socket open for this session. Returns the function that closes it. */
 export const connectLive =
   (token: string): Thunk<() => void> =>
-  (dispatch, getState) => {
-    const socket: Socket<ServerEvents, ClientEvents> = io(SERVER_URL, {
+  (dispatch) => {
+    const options = {
       transports: ['websocket'],
       auth: { token },
       forceNew: true,
       reconnectionDelayMax: LONGEST_WAIT_MS,
-    });
+    };
+    let closed = false;
+    let stop = () => {};
+    const open = (): Promise<unknown> =>
+      bundles.socket().then(
+        ({ io }) => closed || (stop = dispatch(listen(io(SERVER_URL, options)))),
+        () => dispatch(checkServer()).then(() => setTimeout(() => closed || open(), RETRY_MS)),
+      );
+    void open();
+    return () => {
+      closed = true;
+      stop();
+    };
+  };
+
+const listen =
+  (socket: Socket<ServerEvents, ClientEvents>): Thunk<() => void> =>
+  (dispatch, getState) => {
     let mayHaveMissed = false;
     let failedAttempts = 0;
     let retry: ReturnType<typeof setTimeout> | undefined;
@@ -49,6 +67,7 @@ export const connectLive =
 
     function lost() {
       mayHaveMissed = true;
+      void dispatch(checkServer());
       if (socket.active) return;
       // Socket.IO retries only a broken connection, not one that the server refused or ended. /me tells if we are signed out.
       dispatch(api.util.invalidateTags(['Me']));
@@ -62,20 +81,17 @@ export const connectLive =
       socket.emit('going:watch', { nightIds: watched }, (reply) => {
         if ('counts' in reply) apply(reply.counts);
         // The socket stays open while the server's database is away, so nothing else would ask again.
-        else if (reply.error.code !== 'invalid') rewatch = setTimeout(sendWatch, REWATCH_MS);
+        else if (reply.error.code !== 'invalid') rewatch = setTimeout(sendWatch, RETRY_MS);
       });
     };
     socket.on('connect', () => {
       failedAttempts = 0;
       sendWatch();
-      if (mayHaveMissed) dispatch(refreshEverything());
+      // The first connection comes after the first screen, and a request or alert may have come in between.
+      dispatch(mayHaveMissed ? refreshEverything() : api.util.invalidateTags(['Friends', 'Alerts']));
     });
     socket.on('connect_error', lost);
-    socket.on('disconnect', (reason) => {
-      if (reason === 'io client disconnect') return;
-      lost();
-      void dispatch(checkServer());
-    });
+    socket.on('disconnect', (reason) => reason === 'io client disconnect' || lost());
     socket.on('going:update', (update) => apply([update]));
     socket.on('going:friends', ({ nightId }) => {
       dispatch(api.util.invalidateTags(['Alerts']));

@@ -10,6 +10,9 @@ export function asRefusal(error: unknown): Refusal {
   return code && i18n.exists(`problems.${code}`) ? { code, fields, limit } : { code: 'server_error' };
 }
 
+/** Whether a link names nothing that the person may see. */
+export const isMissing = (error: unknown) => ['not_found', 'invalid'].includes(asRefusal(error).code);
+
 function limitText({ name, allowed, liftsAt }: ReachedLimit): string {
   const minutes = Math.max(1, Math.ceil((Date.parse(liftsAt) - serverTime()) / 60_000));
   const wait = minutes < 60 ? `${minutes} min` : `${Math.ceil(minutes / 60)} h`;

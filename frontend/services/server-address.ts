@@ -1,4 +1,4 @@
-import type { Route } from '@nightlife/contract';
+import type { Language, LegalPage, Route } from '@nightlife/contract';
 import { API_PREFIX } from '@nightlife/contract/vocabulary';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -16,3 +16,5 @@ export const SERVER_URL = new URL(serverAddress()).origin;
 
 /** The address of a route that is not called through the cache. */
 export const apiUrl = (route: Route) => SERVER_URL + API_PREFIX + route.split(' ')[1]!;
+
+export const legalUrl = (page: LegalPage, language: Language) => `${SERVER_URL}/legal/${page}?lang=${language}`;

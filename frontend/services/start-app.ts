@@ -2,13 +2,16 @@ import * as Linking from 'expo-linking';
 import { restoreLanguage } from '@/locales/i18n';
 import { sessionBegan, sessionEnded } from '@/store/session';
 import type { Store } from '@/store/store';
+import { accountApi } from './api/account';
 import { api } from './api/base';
+import { catalogApi } from './api/catalog';
 import { watchConnection } from './connection';
 import { keepCopy, restoreCopy } from './device-copy';
 import { forgetSession, restoreToken } from './device-storage';
-import { handOverToOpener } from './page-address';
+import { dropInAppPrefix, handOverToOpener } from './page-address';
 import { pushGateway } from './push-gateway';
 import { showRefusal } from './refusals';
+import { watchReleases } from './releases';
 import { finishSignIn, isSignInLink } from './sign-in';
 import { finishSignOuts } from './sign-out';
 
@@ -16,6 +19,7 @@ import { finishSignOuts } from './sign-out';
 export function startApp(store: Store): () => void {
   const { dispatch, getState } = store;
   if (handOverToOpener()) return () => {};
+  dropInAppPrefix();
 
   const followLink = async (url: string | null) => {
     if (url && isSignInLink(url)) await dispatch(finishSignIn(url)).catch((error) => dispatch(showRefusal(error)));
@@ -25,6 +29,8 @@ export function startApp(store: Store): () => void {
     if (token) {
       await dispatch(restoreCopy(token));
       dispatch(sessionBegan(token));
+      dispatch(accountApi.util.prefetch('me', undefined, { force: true }));
+      dispatch(catalogApi.util.prefetch('cities', undefined, { force: true }));
       return;
     }
     await forgetSession();
@@ -39,6 +45,7 @@ export function startApp(store: Store): () => void {
     cleanUpAfterSessions(store),
     watchConnection(store),
     finishSignOuts(),
+    watchReleases(),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -5,9 +5,12 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { App } from '@/app';
+import { startApp } from '@/services/start-app';
+import { createStore } from '@/store/store';
 import { keychainOf } from './devices';
 
 export const CARD = {
@@ -44,6 +47,13 @@ function listenable(emitter, event) {
     emitter.on(event, handler);
     return { remove: () => emitter.off(event, handler) };
   };
+}
+
+/** As index.ts starts it, except that unmounting ends it. */
+function RunningApp() {
+  const [store] = useState(createStore);
+  useEffect(() => startApp(store), [store]);
+  return <App store={store} />;
 }
 
 /** A stand-in for a phone and for the server's answers. The browser tests run the same screens against the real server. */
@@ -162,8 +172,8 @@ export function setUpPhone() {
   };
   phone.cutNetwork = () => Object.keys(phone.answers).forEach((route) => delete phone.answers[route]);
   phone.start = async () => {
-    render(<App />);
-    for (let step = 0; step < 4; step++) await phone.wait(100);
+    render(<RunningApp />);
+    for (let step = 0; step < 10; step++) await phone.wait(100);
   };
   return phone;
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
-import { i18n } from '@/locales/i18n';
+import { chooseLanguage, i18n } from '@/locales/i18n';
 import { withDoor } from './address-text';
 import { readCoordinates } from './coordinates';
 import { certainMatch, findUniversities } from './find-universities';
@@ -10,6 +10,7 @@ import { todayRows } from './today-rows';
 import { sortIntoSections } from './today-sections';
 
 const [en, pt] = ['en', 'pt-PT'].map((language) => i18n.getFixedT(language));
+beforeAll(() => chooseLanguage('en'));
 
 test.each([
   '40.2094, -8.4198',

@@ -21,6 +21,7 @@ export const users = pgTable(
     alerts: jsonb().$type<Partial<Me['alerts']>>().notNull().default({}),
     /** When this person last changed a going count. */
     countedAt: instant(),
+    termsAcceptedAt: instant(),
     createdAt: stamp(),
     deletionRequestedAt: instant(),
   },

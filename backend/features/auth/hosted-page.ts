@@ -1,11 +1,9 @@
-import { API_PREFIX, APP_NAME, type SignInMode, type SignInRequest } from '@nightlife/contract';
-import { html, raw } from 'hono/html';
+import { API_PREFIX, type SignInMode, type SignInRequest } from '@nightlife/contract';
+import { html } from 'hono/html';
+import { htmlPage, PAGE_POLICY, type Markup } from '@/foundation/html-page';
 import { PAGE_STYLE } from './hosted-page-style';
 import { textFor } from './hosted-page-text';
 import { siteOf } from './redirects';
-
-// An `html` template escapes every value that is not itself a template.
-type Markup = ReturnType<typeof html>;
 
 export type FormMistake = 'badUsername' | 'badPassword' | 'commonPassword' | 'wrong' | 'taken' | 'paused' | 'busy';
 
@@ -19,30 +17,12 @@ export function pageHeaders(redirect: URL) {
   // Browsers apply form-action to the redirect that follows the form too.
   const target = redirect.protocol.startsWith('http') ? siteOf(redirect) : redirect.protocol;
   return {
-    'content-security-policy': `default-src 'none'; style-src 'unsafe-inline'; img-src 'self'; form-action 'self' ${target}; frame-ancestors 'none'; base-uri 'none'`,
+    'content-security-policy': `${PAGE_POLICY}; form-action 'self' ${target}`,
     'referrer-policy': 'no-referrer',
   };
 }
 
-function page(lang: string, title: string, content: Markup): string {
-  return String(
-    html`<!doctype html>
-      <html lang="${lang}">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <title>${title} · ${APP_NAME}</title>
-          <style>
-            ${raw(PAGE_STYLE)}
-          </style>
-        </head>
-        <body>
-          <header>${APP_NAME}</header>
-          <main>${content}</main>
-        </body>
-      </html>`,
-  );
-}
+const page = (lang: string, title: string, content: Markup) => htmlPage({ lang, title, style: PAGE_STYLE, content });
 
 function field(name: string, label: string, attributes: Markup, hint?: string): Markup {
   return html`<label for="${name}">${label}</label>

@@ -59,3 +59,21 @@ test('moving a start to and fro leaves each attendee one alert and gives one pus
   }
   expect([(await site.dump()).notifications.length, site.pushes.length]).toEqual([1, 1]);
 });
+
+test('an invitation link names its sender only to those whom a search would, and makes nobody a friend', async () => {
+  const [sender, guest, blocked, unfinished] = [...(await site.members(3)), await site.account()];
+  await sender.post(`/blocks/${blocked.id}`);
+  const statusFor = async (viewer, id = sender.id) => (await viewer.send('GET', `/users/${id}`)).status;
+
+  expect(await guest.get(`/users/${sender.id}`)).toEqual(
+    (await guest.list('/users?q=test')).find(({ id }) => id === sender.id),
+  );
+  expect((await sender.get('/friends')).friends).toEqual([]);
+  expect([
+    await statusFor(site),
+    await statusFor(blocked),
+    await statusFor(guest, (await unfinished.get('/me')).id),
+  ]).toEqual([401, 404, 404]);
+  await sender.delete('/me');
+  expect(await statusFor(guest)).toBe(404);
+});

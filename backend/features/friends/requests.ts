@@ -4,8 +4,8 @@ import { only, transact, type Db } from '@/database/database';
 import { lockNamed } from '@/database/locks';
 import { friendships, users } from '@/database/schema';
 import { alertOfRequest } from '@/features/alerts/store';
-import { byName, friendsOf, requirePerson, isReachableBy, personFields } from '@/features/people/circle';
-import { found, invalid, notFound, Problem } from '@/foundation/problem';
+import { byName, friendsOf, requirePerson, requireReachablePerson, personFields } from '@/features/people/circle';
+import { found, invalid, Problem } from '@/foundation/problem';
 
 const { requesterId, addresseeId, status, withdrawn } = friendships;
 
@@ -31,7 +31,7 @@ export async function requestFriendship(db: Db, senderId: string, targetId: stri
     await requirePerson(tx, targetId);
     const existing = await lockPair(tx, senderId, targetId);
     // Someone who blocked the sender gets the same answer as someone who left.
-    if ((await tx.$count(users, and(eq(users.id, targetId), isReachableBy(senderId)))) === 0) throw notFound('person');
+    await requireReachablePerson(tx, senderId, targetId);
     if (existing?.status === 'accepted') return { requestId: existing.id, status: 'accepted' } as const;
     if (existing?.requesterId === senderId) {
       await change(tx, existing.id, { withdrawn: false });

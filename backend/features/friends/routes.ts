@@ -1,6 +1,6 @@
 import { friendRequest } from '@nightlife/contract';
 import type { AlertDispatcher } from '@/features/alerts/dispatcher';
-import { findPerson } from '@/features/people/circle';
+import { findPerson, requireReachablePerson } from '@/features/people/circle';
 import { searchPeople } from '@/features/people/people-search';
 import type { Services, SomeHandlers } from '@/features/routing';
 import { whole } from '@/foundation/paging';
@@ -11,6 +11,7 @@ import { answerRequest, endFriendship, readCircle, requestFriendship } from './r
 export function friendRoutes({ db, events, alerts }: Services & { alerts: AlertDispatcher }) {
   return {
     searchPeople: async ({ viewer, query }) => whole(await searchPeople(db, viewer.id, query.q)),
+    readPerson: ({ viewer, params }) => requireReachablePerson(db, viewer.id, params.id),
     readFriends: ({ viewer }) => readCircle(db, viewer.id),
 
     async requestFriend({ viewer, body }) {

@@ -21,6 +21,10 @@ export function admits(viewer: Onlooker, night: Omit<Audience, 'status'>): boole
 
 export const canSee = (viewer: Onlooker, night: Audience) => night.status === 'published' && admits(viewer, night);
 
+/** Whether anyone with its link may see a night, signed in or not. Its venue is then offered to other organizers too. */
+export const isPublic = (night: Omit<Audience, 'organizerId'>) =>
+  night.status === 'published' && night.universityIds.length === 0;
+
 /** Detail also opens an organizer's own drafts and hidden nights, and to a moderator any reported night. */
 export function canOpen(viewer: Onlooker & { role: Role }, night: Audience & { reported: boolean }): boolean {
   if (night.status === 'deleted') return false;

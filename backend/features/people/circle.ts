@@ -49,6 +49,14 @@ export const isPresent = sql<boolean>`(${isOnboarded} and ${users.deletionReques
 export const isReachableBy = (viewerId: string) =>
   sql<boolean>`(${isPresent} and not ${users.suspended} and not ${blockBetween(viewerId, users.id)})`;
 
+export async function requireReachablePerson(db: Db, viewerId: string, userId: string) {
+  const [person] = await db
+    .select(personFields)
+    .from(users)
+    .where(and(eq(users.id, userId), isReachableBy(viewerId)));
+  return found(person, 'person');
+}
+
 export async function requirePerson(tx: Db, userId: string) {
   const [person] = await tx
     .select()

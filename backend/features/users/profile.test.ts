@@ -142,3 +142,18 @@ test('a deleted account is out of view at once, and out of every table after the
   ]);
   expect(await site.rows(`select from nights where id = '${own.id}'`)).toEqual([]);
 });
+
+test('accepting the terms is recorded, and a caller that does not send it still onboards', async () => {
+  const [accepting, silent] = [await site.member({ acceptTerms: true }), await site.member()];
+  await accepting.patch('/me', { displayName: 'Renamed' });
+  expect(await site.rows('select id from users where terms_accepted_at is not null')).toEqual([{ id: accepting.id }]);
+  expect((await silent.get('/me')).onboarded).toBe(true);
+  expect((await silent.send('PATCH', '/me', { acceptTerms: false })).status).toBe(400);
+});
+
+test('an account that has not finished onboarding can be deleted, and its username is free again', async () => {
+  const account = await site.account('unfinished');
+  await account.delete('/me');
+  expect((await account.send('GET', '/me')).status).toBe(401);
+  expect((await site.submit('sign-up', { username: 'unfinished' })).status).toBe(200);
+});

@@ -30,7 +30,7 @@ export async function readProfile(db: Db, userId: string): Promise<Me> {
 export function changeProfile(
   db: Db,
   viewer: Pick<Viewer, 'id' | 'sessionHash'>,
-  { pushToken, pushPlatform, pushLanguage, alerts, ...changes }: ProfileChanges,
+  { pushToken, pushPlatform, pushLanguage, alerts, acceptTerms, ...changes }: ProfileChanges,
   spend: Spend,
 ) {
   return transact(db, async (tx) => {
@@ -58,6 +58,7 @@ export function changeProfile(
       .set({
         ...changes,
         alerts: { ...user.alerts, ...alerts },
+        termsAcceptedAt: acceptTerms && new Date(),
         searchWords: displayName && searchWordsFor(displayName, user.tag),
       })
       .where(eq(users.id, user.id));

@@ -21,6 +21,7 @@ import { LineupField } from './lineup-field';
 import { PlaceField } from './place-field';
 import { AudienceField, DescriptionField, NightTextField, TypeField } from './plain-fields';
 import { PosterField } from './poster-field';
+import { PublishedDialog } from './published-dialog';
 import { RemovalButton } from './removal-button';
 import { SaveQuestions } from './save-questions';
 import { TimeFields } from './time-fields';
@@ -33,7 +34,7 @@ export function NightEditor({ opened, values }: { opened?: NightView; values: Ni
   const navigation = useNavigation();
   const offline = useOffline();
   const { setScroller, setContent, anchor, showFirst } = useFieldScroll<FieldName>();
-  const { form, night, save, progress, notice, ...questions } = useNightForm(opened, values, showFirst);
+  const { form, night, save, progress, justPublished, notice, ...questions } = useNightForm(opened, values, showFirst);
   const { isDirty } = useFormState({ control: form.control });
   const [uploading, setUploading] = useState(false);
   const [removed, setRemoved] = useState(false);
@@ -43,8 +44,8 @@ export function NightEditor({ opened, values }: { opened?: NightView; values: Ni
 
   useEffect(() => {
     if (removed) navigation.dispatch(StackActions.popTo('MyNights'));
-    else if (saved) navigation.goBack();
-  }, [saved, removed, navigation]);
+    else if (saved && !justPublished) navigation.goBack();
+  }, [saved, justPublished, removed, navigation]);
 
   const published = night !== undefined && night.status !== 'draft';
   const warning = offline ? t(inDoubt ? 'editor.awaitingAnswer' : 'editor.offline') : notice;
@@ -101,6 +102,7 @@ export function NightEditor({ opened, values }: { opened?: NightView; values: Ni
         </Page>
       </FormProvider>
       {night && <SaveQuestions night={night} {...questions} />}
+      {saved && justPublished && <PublishedDialog night={justPublished} onClose={() => navigation.goBack()} />}
       {leaving && (
         <Confirmation
           title={t('editor.discardTitle')}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/fields';
+import { LegalLinks } from '@/components/ui/legal-links';
 import { Row } from '@/components/ui/rows';
 import { Pending } from '@/components/ui/states';
 import { Words } from '@/components/ui/text';
@@ -113,11 +114,7 @@ function PointChoices() {
               onPress={() => choose(match, withDoor(match.label, address.value))}
             />
           ))}
-          {found.currentData && (
-            <Words size="badge" tone="hint" style={{ fontWeight: '400' }}>
-              {t('privacy.credits')}
-            </Words>
-          )}
+          {found.currentData && <LegalLinks pages={['credits']} />}
         </View>
       )}
       <Button

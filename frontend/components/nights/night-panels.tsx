@@ -1,5 +1,4 @@
 import type { Card } from '@nightlife/contract';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -15,7 +14,7 @@ import type { NightView } from '@/services/api/nights';
 import { openDirections } from '@/services/directions';
 import { layout, RADII, themedStyles } from '@/styles/theme';
 import { crowdText, distanceText, repeatText, spanText } from '@/utils/night-text';
-import { posterSource } from './poster';
+import { DetailPoster } from './detail-poster';
 
 const MiniMap = deferred('map', 'MiniMap', { inline: true });
 
@@ -25,22 +24,10 @@ const hasTimes = (night: NightView): night is NightView & Pick<Card, 'startAt' |
 
 export function NightHeadline({ night }: { night: NightView }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const thumbnail = posterSource(night.thumbnailUrl);
   const repeat = hasTimes(night) && repeatText(t, night);
   return (
     <>
-      {thumbnail && (
-        <View style={styles.posterFrame}>
-          <Image accessibilityLabel="" aria-hidden source={thumbnail} blurRadius={24} style={styles.backdrop} />
-          <Image
-            accessibilityLabel={t('night.poster', { title: night.title })}
-            source={posterSource(night.posterUrl) ?? thumbnail}
-            contentFit="contain"
-            style={layout.fill}
-          />
-        </View>
-      )}
+      <DetailPoster night={night} />
       <Heading size="title">{night.title}</Heading>
       <View style={layout.wrap}>
         {night.type && <Badge text={t(`types.${night.type}`)} fill="action" />}
@@ -127,6 +114,4 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADII.pill,
     backgroundColor: palette.highlight,
   },
-  posterFrame: { height: 260, overflow: 'hidden', borderRadius: RADII.card, backgroundColor: palette.chrome },
-  backdrop: { position: 'absolute', width: '100%', height: '100%', opacity: 0.55 },
 }));

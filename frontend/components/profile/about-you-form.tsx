@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Field, FieldError, TextField } from '@/components/ui/fields';
-import { Panel } from '@/components/ui/rows';
+import { LegalLinks } from '@/components/ui/legal-links';
+import { Panel, SwitchRow } from '@/components/ui/rows';
 import { useUniversitySearch } from '@/hooks/use-university-search';
 import { accountApi } from '@/services/api/account';
 import { asRefusal, refusalText } from '@/services/refusals';
@@ -30,19 +31,27 @@ export function AboutYouForm() {
     clearErrors,
     formState: { errors },
   } = useForm({
-    defaultValues: { displayName: '', day: '', month: '', year: '', universityIds: [] as string[], universityText: '' },
+    defaultValues: {
+      displayName: '',
+      day: '',
+      month: '',
+      year: '',
+      universityIds: [] as string[],
+      universityText: '',
+      acceptTerms: false,
+    },
   });
   const typedUniversity = useWatch({ control, name: 'universityText' });
   const { find } = useUniversitySearch();
 
   async function submit() {
     clearErrors();
-    const { displayName, day, month, year, universityIds, universityText } = getValues();
+    const { displayName, day, month, year, universityIds, universityText, acceptTerms } = getValues();
     const universityId = universityIds[0] ?? certainMatch(find(universityText))?.id ?? null;
     if (!universityId && universityText.trim())
       return setError('universityText', { message: t('onboarding.universityUnchosen') });
     const birthDate = [year, month, day].map((part) => part.trim().padStart(2, '0')).join('-');
-    const parsed = profileChanges.safeParse({ displayName, birthDate, universityId });
+    const parsed = profileChanges.safeParse({ displayName, birthDate, universityId, acceptTerms });
     const error = parsed.data
       ? (await updateMe({ body: parsed.data })).error
       : { code: 'invalid', fields: faultsOf(parsed.error.issues) };
@@ -53,7 +62,9 @@ export function AboutYouForm() {
         message: t(fields.displayName === 'control_characters' ? 'faults.control_characters' : 'onboarding.nameRule'),
       });
     if (fields?.birthDate) setError('year', { message: t('onboarding.birthRule') });
-    if (!fields?.displayName && !fields?.birthDate) setError('root', { message: refusalText(error) });
+    if (fields?.acceptTerms) setError('acceptTerms', { message: t('onboarding.termsNeeded') });
+    if (!fields?.displayName && !fields?.birthDate && !fields?.acceptTerms)
+      setError('root', { message: refusalText(error) });
   }
 
   return (
@@ -111,6 +122,25 @@ export function AboutYouForm() {
           />
         )}
       />
+      <View>
+        <Controller
+          control={control}
+          name="acceptTerms"
+          render={({ field }) => (
+            <SwitchRow
+              title={t('onboarding.acceptTerms')}
+              detail={t('onboarding.termsHint')}
+              value={field.value}
+              onChange={(on) => {
+                clearErrors('acceptTerms');
+                field.onChange(on);
+              }}
+            />
+          )}
+        />
+        <FieldError error={errors.acceptTerms?.message} />
+        <LegalLinks pages={['terms', 'privacy']} />
+      </View>
       <FieldError error={errors.root?.message} />
       <Button title={t('common.continue')} busy={isLoading} onPress={submit} />
     </Panel>

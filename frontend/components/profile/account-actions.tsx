@@ -42,7 +42,6 @@ export function RolePanel() {
             onPress={() => navigation.navigate('Moderation')}
           />
         )}
-        <Row icon="lock-closed-outline" title={t('profile.privacy')} onPress={() => navigation.navigate('Privacy')} />
       </View>
       {askingTerms && (
         <Confirmation

@@ -2,7 +2,7 @@ import type { Person } from '@nightlife/contract';
 import { LIMITS } from '@nightlife/contract/vocabulary';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { SectionList } from 'react-native';
+import { SectionList, View } from 'react-native';
 import { SearchField } from '@/components/ui/fields';
 import { Notice, Pending } from '@/components/ui/states';
 import { Heading } from '@/components/ui/text';
@@ -12,6 +12,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useSteady } from '@/hooks/use-steady';
 import { friendsApi } from '@/services/api/friends';
 import { layout } from '@/styles/theme';
+import { InviteButton } from './invite-button';
 import { PersonRow } from './person-row';
 
 export function FriendsPart() {
@@ -57,12 +58,15 @@ export function FriendsPart() {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.padded, layout.stack]}
       ListHeaderComponent={
-        <SearchField
-          label={t('friends.search')}
-          placeholder={t('friends.searchPlaceholder')}
-          hint={t('friends.searchHint', { tag })}
-          {...search.input}
-        />
+        <View style={layout.stack}>
+          <SearchField
+            label={t('friends.search')}
+            placeholder={t('friends.searchPlaceholder')}
+            hint={t('friends.searchHint', { tag })}
+            {...search.input}
+          />
+          {!searching && <InviteButton />}
+        </View>
       }
       ListEmptyComponent={emptyState()}
     />

@@ -1,4 +1,4 @@
-import { OPTIONAL_ALERT_KINDS } from '@nightlife/contract/vocabulary';
+import { LANGUAGE_NAMES, LANGUAGE_TAGS, OPTIONAL_ALERT_KINDS } from '@nightlife/contract/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,11 +11,11 @@ import { Panel, Row, SwitchRow } from '@/components/ui/rows';
 import { useCity, useMe } from '@/hooks/use-me';
 import { usePlace } from '@/hooks/use-place';
 import { useAppDispatch } from '@/hooks/use-store';
-import { chooseLanguage, LANGUAGES } from '@/locales/i18n';
+import { chooseLanguage } from '@/locales/i18n';
 import { accountApi } from '@/services/api/account';
 import { chooseCity, chooseLocation } from '@/services/locator';
 import { savePreferences } from '@/services/profile';
-import { refusalText } from '@/services/refusals';
+import { refusalText, showRefusal } from '@/services/refusals';
 import { layout } from '@/styles/theme';
 import { UniversitySetting } from './university-setting';
 
@@ -61,13 +61,13 @@ export function SettingsPanel() {
       {fault && <LocationFaultBanner fault={fault} />}
       <Field label={t('profile.language')}>
         <View style={layout.wrap}>
-          {Object.entries(LANGUAGES).map(([language, name]) => (
+          {LANGUAGE_TAGS.map((language) => (
             <Chip
               key={language}
               role="radio"
-              title={name}
+              title={LANGUAGE_NAMES[language]}
               active={i18n.language === language}
-              onPress={() => chooseLanguage(language)}
+              onPress={() => chooseLanguage(language).catch(() => dispatch(showRefusal({ code: 'offline' })))}
             />
           ))}
         </View>

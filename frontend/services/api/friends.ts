@@ -6,6 +6,7 @@ export const friendsApi = api.injectEndpoints({
   endpoints: (build) => ({
     friends: build.query({ ...calls('GET /friends'), providesTags: onceFetched('Friends') }),
     people: build.query({ ...lists('GET /users'), providesTags: ['Friends'], keepUnusedDataFor: 0 }),
+    person: build.query({ ...calls('GET /users/:id'), providesTags: ['Friends'], keepUnusedDataFor: 0 }),
     requestFriend: build.mutation({ ...calls('POST /friends/requests'), invalidatesTags: FRIENDSHIP_TOPICS }),
     answerFriend: build.mutation({ ...calls('PATCH /friends/requests/:id'), invalidatesTags: FRIENDSHIP_TOPICS }),
     removeFriend: build.mutation({ ...calls('DELETE /friends/:userId'), invalidatesTags: FRIENDSHIP_TOPICS }),

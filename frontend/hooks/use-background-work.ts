@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { preloadBundles } from '@/navigation/deferred';
+import { shownToday } from '@/services/api/today';
+import { connectLive } from '@/services/live';
+import { keepAppOffline } from '@/services/releases';
+import { useAppDispatch, useAppSelector, useOffline } from './use-store';
+
+const LIST_WAIT_MS = 1500;
+const IDLE_AFTER_MS = 3000;
+
+function useElapsed(ms: number): boolean {
+  const [elapsed, setElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setElapsed, ms, true);
+    return () => clearTimeout(timer);
+  }, [ms]);
+  return elapsed;
+}
+
+/** What a signed-in app does besides its screens, once that no longer delays the first of them. */
+export function useBackgroundWork() {
+  const dispatch = useAppDispatch();
+  const token = useAppSelector((state) => state.session.token);
+  const offline = useOffline();
+  const listed = useAppSelector((state) => Boolean(shownToday(state)?.asked));
+  const drawn = useElapsed(LIST_WAIT_MS) || listed;
+  const idle = useElapsed(IDLE_AFTER_MS);
+
+  useEffect(() => (token && drawn ? dispatch(connectLive(token)) : undefined), [token, drawn, dispatch]);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || offline || !drawn) return;
+    // A night must open from the list even if the network goes at once.
+    void (idle ? preloadBundles().then(keepAppOffline) : preloadBundles(['night']));
+  }, [drawn, idle, offline]);
+}
