@@ -11,6 +11,7 @@ const FEATURES = [
   'artists',
   'people',
   'nights',
+  'venues',
   'alerts',
   'friends',
   'going',

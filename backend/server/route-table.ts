@@ -7,7 +7,6 @@ import { securityRoutes } from '@/features/auth/security-routes';
 import { catalogRoutes } from '@/features/catalog/routes';
 import { detailRoutes } from '@/features/detail/routes';
 import { friendRoutes } from '@/features/friends/routes';
-import { geoRoutes } from '@/features/geo/routes';
 import { goingRoutes } from '@/features/going/routes';
 import { catalogEditingRoutes } from '@/features/moderation/catalog-routes';
 import { moderationRoutes } from '@/features/moderation/routes';
@@ -16,6 +15,7 @@ import { posterRoutes } from '@/features/posters/routes';
 import type { Handlers } from '@/features/routing';
 import { todayRoutes, type BoardHandlers } from '@/features/today/routes';
 import { userRoutes } from '@/features/users/routes';
+import { venueRoutes } from '@/features/venues/routes';
 import type { Context } from './context';
 
 /** A handler for every endpoint of the contract; a missing one is a type error. */
@@ -33,7 +33,6 @@ export function allHandlers(context: Context): Omit<Handlers, keyof BoardHandler
     ...catalogRoutes(context),
     ...catalogEditingRoutes(context),
     ...friendRoutes(context),
-    ...geoRoutes(context),
     ...goingRoutes(context),
     ...moderationRoutes(context),
     ...detailRoutes(context),
@@ -41,5 +40,6 @@ export function allHandlers(context: Context): Omit<Handlers, keyof BoardHandler
     ...posterRoutes(context),
     ...todayRoutes(context),
     ...userRoutes(context),
+    ...venueRoutes(context),
   };
 }

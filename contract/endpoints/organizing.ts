@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { addressMatch } from '../schemas/catalog';
-import { dateParams, id, idParams, latitude, listOf, longitude, positionFields, searchText } from '../schemas/common';
+import { addressMatch, pointDescription } from '../schemas/catalog';
+import { bothCoordinates, dateParams, id, idParams, listOf, positionFields, searchText } from '../schemas/common';
 import { myNightsQuery, nightDetail, nightSummary } from '../schemas/nights';
 import { dateChanges, impact, impactQuery, newNight, nightChanges } from '../schemas/organizing';
 import type { Endpoint } from './endpoint';
@@ -8,19 +8,19 @@ import type { Endpoint } from './endpoint';
 export const organizingEndpoints = {
   searchAddresses: {
     route: 'GET /geo/search',
-    summary: 'Find an address or venue',
+    summary: 'Find an address or venue, near ones first',
     access: 'member',
     rate: 'search',
-    query: z.object({ q: searchText.min(1) }),
+    query: z.object({ q: searchText.min(1), ...positionFields, cityId: id.optional() }).superRefine(bothCoordinates),
     response: listOf(addressMatch),
   },
   describePoint: {
     route: 'GET /geo/point',
-    summary: 'The city of a pair of coordinates',
+    summary: 'The city of a pair of coordinates, and where they are in words',
     access: 'member',
     rate: 'search',
     query: z.object({ lat: positionFields.lat.unwrap(), lng: positionFields.lng.unwrap() }),
-    response: z.object({ lat: latitude, lng: longitude, cityId: z.string() }),
+    response: pointDescription,
   },
   uploadPoster: {
     route: 'POST /posters',

@@ -24,8 +24,21 @@ export type University = z.infer<typeof university>;
 export const artist = z.object({ id: z.string(), name: z.string(), following: z.boolean() });
 export type Artist = z.infer<typeof artist>;
 
-export const addressMatch = z.object({ label: z.string(), lat: z.number(), lng: z.number(), cityId: z.string() });
+const pointInCity = z.object({ lat: z.number(), lng: z.number(), cityId: z.string() });
+
+export const addressMatch = pointInCity.extend({
+  label: z.string(),
+  /** The two parts of the label of a venue. Null for a street or a town. */
+  venue: z.object({ name: z.string(), address: z.string() }).nullable(),
+});
 export type AddressMatch = z.infer<typeof addressMatch>;
+
+export const pointDescription = pointInCity.extend({
+  municipality: z.string(),
+  /** The nearest street, landmark or village. */
+  nearby: z.object({ name: z.string(), meters: z.number() }),
+});
+export type PointDescription = z.infer<typeof pointDescription>;
 
 // A city's time zone follows from where it is.
 export const cityInput = z.object({ name: line({ min: 2, max: 60 }), lat: latitude, lng: longitude });

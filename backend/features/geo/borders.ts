@@ -29,17 +29,17 @@ function readAreas<Properties>(file: string): Area<Properties>[] {
 }
 
 const regions = readAreas<{ timeZone: TimeZone }>('portugal.geojson');
-const municipalities = readAreas<{ code: string; timeZone: TimeZone }>('municipalities.geojson');
+const municipalities = readAreas<{ code: string; name: string; timeZone: TimeZone }>('municipalities.geojson');
 const corners = municipalities.flatMap((area) =>
   cornersOf(area).map(([lng, lat]) => ({ area, direction: directionOf({ lat: lat!, lng: lng! }) })),
 );
 
 /** Returns nothing for a point outside Portugal's outline. */
-export function locate(point: Point): Whereabouts | undefined {
+export function locate(point: Point): (Whereabouts & { municipality: string }) | undefined {
   const holds = (area: Area<object>) => booleanPointInPolygon([point.lng, point.lat], area);
   if (!regions.some(holds)) return undefined;
-  const { code, timeZone } = (municipalities.find(holds) ?? nearestMunicipality(point)).properties;
-  return { municipalityCode: code, timeZone };
+  const { code, name, timeZone } = (municipalities.find(holds) ?? nearestMunicipality(point)).properties;
+  return { municipalityCode: code, timeZone, municipality: name };
 }
 
 // Quays and beaches are inside the outline but outside every simplified municipality.

@@ -2,43 +2,22 @@
 import { writeFileSync } from 'node:fs';
 import { serialize } from 'node:v8';
 import { COMPILED_GAZETTEER } from '@/foundation/paths';
-import { PARTICLES, wordsOfPlace } from './address-words';
-import type { Gazetteer } from './gazetteer';
-import { readGazetteerRows, type GazetteerRow } from './gazetteer-rows';
+import { KIND_WORDS } from './address-words';
+import { GazetteerBuilder } from './gazetteer';
+import { readGazetteerRows } from './gazetteer-rows';
 
-function idIn(ids: Map<string, number>, text: string): number {
-  if (!ids.has(text)) ids.set(text, ids.size);
-  return ids.get(text)!;
-}
+const KIND_WEIGHT = 0.2;
+// A word in this many names or fewer has the whole weight.
+const RARE = 20;
 
-const rows = readGazetteerRows();
-const column = (valueOf: (row: GazetteerRow) => number) => Int32Array.from(rows, (row) => Math.round(valueOf(row)));
-const phrases = new Map<string, number>();
-const columns = {
-  name: column((row) => idIn(phrases, row.name)),
-  within: column((row) => idIn(phrases, row.within)),
-  municipality: column((row) => idIn(phrases, row.municipality)),
-  municipalityCode: column((row) => row.municipalityCode),
-  postalCode: column((row) => row.postalCode),
-  microLat: column((row) => row.lat * 1e6),
-  microLng: column((row) => row.lng * 1e6),
-  milliProminence: column((row) => row.prominence * 1000),
-};
+const builder = new GazetteerBuilder();
+for (const row of readGazetteerRows()) builder.add(row);
+const { vocabulary, phrases, usedWord } = builder.build(() => 1);
 
-const vocabulary = new Map<string, number>();
-const phraseWords: number[] = [];
-const phraseStarts = [0];
-for (const phrase of phrases.keys()) {
-  for (const word of wordsOfPlace(phrase)) if (!PARTICLES.has(word)) phraseWords.push(idIn(vocabulary, word));
-  phraseStarts.push(phraseWords.length);
-}
+const uses = new Int32Array(vocabulary.size);
+for (const word of usedWord) uses[word]!++;
+const rarity = (count: number) => Math.log(phrases.length / Math.max(count, RARE));
+const weigh = (word: string) =>
+  KIND_WORDS.has(word) ? KIND_WEIGHT : rarity(uses[vocabulary.get(word)!]!) / rarity(RARE);
 
-const gazetteer: Gazetteer = {
-  ...columns,
-  size: rows.length,
-  vocabulary,
-  phrases: [...phrases.keys()],
-  phraseWords: Int32Array.from(phraseWords),
-  phraseStarts: Int32Array.from(phraseStarts),
-};
-writeFileSync(COMPILED_GAZETTEER, serialize(gazetteer));
+writeFileSync(COMPILED_GAZETTEER, serialize(builder.build(weigh)));

@@ -17,7 +17,7 @@ export function cityFor<City extends Point & Whereabouts>(
   )?.city;
 }
 
-export function requirePortugal(point: Point): Whereabouts {
+export function requirePortugal(point: Point) {
   const whereabouts = locate(point);
   if (!whereabouts) throw invalid({ lat: 'outside_portugal', lng: 'outside_portugal' });
   return whereabouts;
