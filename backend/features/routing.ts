@@ -44,7 +44,7 @@ export interface Call<Name extends EndpointName, Caller = Viewer> {
 }
 
 type Answer<Name extends EndpointName> = Table[Name] extends { response: z.ZodType }
-  ? Part<Name, 'response'> | EncodedJson<Part<Name, 'response'>>
+  ? Part<Name, 'response'> | EncodedJson<Part<Name, 'response'>> | Buffer
   : Table[Name] extends { produces: string }
     ? string | Uint8Array
     : void;

@@ -97,7 +97,7 @@ export async function buildServer({
 
   if (settings.devAppUrls.length > 0) {
     const origin = settings.devAppUrls.filter((url) => url.startsWith('http')).map((url) => new URL(url).origin);
-    await app.register(cors, { origin, methods: ['GET', 'POST', 'PATCH', 'DELETE'] });
+    await app.register(cors, { origin, methods: ['GET', 'POST', 'PATCH', 'DELETE'], exposedHeaders: ['etag'] });
   }
   await app.register(compress, {
     encodings: ['gzip'],

@@ -1,7 +1,9 @@
 import { city, university } from '../schemas/catalog';
 import { idParams, listOf } from '../schemas/common';
 import {
+  cardFacts,
   cardList,
+  cardsQuery,
   datesQuery,
   detailQuery,
   goingQuery,
@@ -9,7 +11,7 @@ import {
   nightDate,
   nightDetail,
   occurrenceQuery,
-  pin,
+  pinsQuery,
   searchQuery,
   sectionQuery,
   today,
@@ -65,9 +67,17 @@ export const findingEndpoints = {
   },
   listPins: {
     route: 'GET /nights/pins',
-    summary: 'Every running or upcoming night',
+    summary: 'Every running or upcoming night. Without filters it has an ETag, and answers If-None-Match with 304.',
     access: 'member',
-    response: listOf(pin),
+    query: pinsQuery,
+    response: listOf(cardFacts),
+  },
+  listCards: {
+    route: 'GET /nights/cards',
+    summary: 'The cards of some pins, leaving out those that have ended or that you may not see',
+    access: 'member',
+    query: cardsQuery,
+    response: cardList,
   },
   readNight: {
     route: 'GET /nights/:id',

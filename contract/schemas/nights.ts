@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DATE_FIELDS, NIGHT_GROUPS, NIGHT_STATUSES, NIGHT_TYPES, SECTIONS, TIME_ZONES } from '../vocabulary';
+import { DATE_FIELDS, LIMITS, NIGHT_GROUPS, NIGHT_STATUSES, NIGHT_TYPES, SECTIONS, TIME_ZONES } from '../vocabulary';
 import { artist } from './catalog';
 import {
   bothCoordinates,
@@ -74,18 +74,8 @@ export const today = z.object({
 });
 export type Today = z.infer<typeof today>;
 
-export const pin = cardFacts.pick({
-  id: true,
-  occurrenceDate: true,
-  title: true,
-  venueName: true,
-  localStart: true,
-  endAt: true,
-  timeZone: true,
-  lat: true,
-  lng: true,
-});
-export type Pin = z.infer<typeof pin>;
+/** A card without counts, and so the same for everyone who may see it. */
+export type Pin = CardFacts;
 
 // A draft needs only a title.
 const unsetInDrafts = {
@@ -164,6 +154,18 @@ export type PlaceQuery = z.infer<typeof placeQuery>;
 export const todayQuery = z.object({ ...placeFields, ...filterFields }).superRefine(bothCoordinates);
 export type TodayQuery = z.infer<typeof todayQuery>;
 export const sectionQuery = todayQuery.safeExtend({ scope: z.enum(SECTIONS) });
+
+export const pinsQuery = z.object(filterFields);
+export type Filters = z.infer<typeof pinsQuery>;
+export const cardsQuery = z.object({
+  /** Each is a night's id, a colon and the occurrence's `sequence`. */
+  occurrences: queryList(
+    z
+      .string()
+      .toLowerCase()
+      .regex(/^[\da-f-]{36}:\d{1,5}$/),
+  ).refine((all) => all.length <= LIMITS.page.max, 'too_many'),
+});
 
 export const searchQuery = placeQuery.safeExtend({ q: searchText.min(1) });
 export const goingQuery = z.object({ ...positionFields, ...pageFields }).superRefine(bothCoordinates);

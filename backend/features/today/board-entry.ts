@@ -1,4 +1,4 @@
-import { pin, type CardFacts, type Pin } from '@nightlife/contract';
+import type { CardFacts } from '@nightlife/contract';
 import { directionOf } from '@nightlife/contract/distance';
 import { searchLine } from '@nightlife/contract/search-text';
 import { readWallClock } from '@nightlife/contract/sections';
@@ -26,7 +26,6 @@ export class BoardEntry {
   tallyReadAt = -Infinity;
   tallyChangedAt = -Infinity;
   #factsJson?: EncodedJson<CardFacts>;
-  #pinJson?: EncodedJson<Pin>;
   #words?: string;
 
   constructor(
@@ -44,10 +43,6 @@ export class BoardEntry {
 
   get factsJson() {
     return (this.#factsJson ??= encodeJson(describeCard(this.night, this.occurrence)));
-  }
-
-  get pinJson() {
-    return (this.#pinJson ??= encodeJson(pin.parse(describeCard(this.night, this.occurrence) satisfies Pin)));
   }
 
   get words() {

@@ -1,4 +1,4 @@
-import { id, LIMITS, type Page, type PlaceQuery, type Section, type TodayQuery } from '@nightlife/contract';
+import { id, LIMITS, type Filters, type Page, type PlaceQuery, type Section } from '@nightlife/contract';
 import { directionOf, haversine, haversineToKm, nearestTo, type Direction } from '@nightlife/contract/distance';
 import { z } from 'zod';
 import { locate } from '@/features/geo/borders';
@@ -40,7 +40,7 @@ export function cityOf(board: Board, { city, position }: Place, { lat, lng }: Pl
   return (whereabouts && cityFor(point, whereabouts, cities)) ?? nearestTo(position, cities);
 }
 
-export function todayFilter(board: Board, viewer: Viewer, { type, myUniversity }: TodayQuery, { city }: Place): Wanted {
+export function todayFilter(board: Board, viewer: Viewer, { type, myUniversity }: Filters, city?: BoardCity): Wanted {
   return (entry) =>
     (!city || entry.facts.venue.cityId === city.id) &&
     (!type || type.includes(entry.facts.type!)) &&

@@ -9,8 +9,10 @@ import {
   type TodayQuery,
 } from '@nightlife/contract';
 import { queryWords } from '@nightlife/contract/search-text';
+import accepts from 'accepts';
 import { flatten, groupBy, zipObject } from 'es-toolkit';
 import { findArtist } from '@/features/artists/artist-fields';
+import { isOpen } from '@/features/nights/series';
 import { canSee } from '@/features/nights/visibility';
 import type { Handlers, Services } from '@/features/routing';
 import { encodeAscii, encodeList, encodeObject } from '@/foundation/encoded-json';
@@ -21,6 +23,7 @@ import type { BoardEntry } from './board-entry';
 import { cardPageJson } from './cards';
 import type { ListViewer } from './list-viewer';
 import { cityOf, placeOf, positionIn, rankedPage, sectionPage, todayFilter, type Place } from './lists';
+import { createPinLister } from './pins';
 import { byStartThenId } from './ranking';
 import { createTallyRefresher, markedEntries } from './tallies';
 import { Moment, Timeline } from './timeline';
@@ -32,6 +35,7 @@ export const BOARD_ROUTES = [
   'searchNights',
   'listMyGoing',
   'listPins',
+  'listCards',
   'listArtistNights',
 ] as const;
 export type BoardHandlers = Handlers<(typeof BOARD_ROUTES)[number], ListViewer>;
@@ -46,6 +50,7 @@ const clockAt = (now: number): Today['clock'] => ({
 
 export function todayRoutes({ db, board }: Services & { board: Board }): BoardHandlers {
   const refreshTallies = createTallyRefresher(db);
+  const pinsFor = createPinLister(board);
 
   async function friendsTimeline({ friendsGoing }: ListViewer) {
     const entries = await markedEntries(db, board, [...friendsGoing.keys()]);
@@ -60,7 +65,7 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
     now: number,
   ) {
     const timeline = query.friendsGoing ? await friendsTimeline(viewer) : board.timelineAt(now);
-    const [moment, wanted] = [new Moment(now), todayFilter(board, viewer, query, place)];
+    const [moment, wanted] = [new Moment(now), todayFilter(board, viewer, query, place.city)];
     const pages = sections.map((section) => sectionPage(timeline, moment, section, wanted, place, query));
     // The friends' timeline came with its counts.
     if (!query.friendsGoing) await refreshTallies(viewer, flatten(pages.map((page) => page.items)));
@@ -117,13 +122,41 @@ export function todayRoutes({ db, board }: Services & { board: Board }): BoardHa
       );
     },
 
-    listPins({ viewer }) {
+    async listPins({ viewer, query, request, reply }) {
+      if (Object.values(query).some(Boolean)) {
+        const now = Date.now();
+        const timeline = query.friendsGoing ? await friendsTimeline(viewer) : board.timelineAt(now);
+        const pins = timeline.earliest(now, todayFilter(board, viewer, query));
+        return encodeObject<Page<Pin>>({
+          items: encodeList(pins.map((entry) => entry.factsJson)),
+          nextCursor: encodeAscii(null),
+        });
+      }
+      const { etag, gzipped, plain } = pinsFor(viewer);
+      reply.headers({ etag, vary: 'accept-encoding' });
+      if (request.headers['if-none-match']?.includes(etag)) {
+        reply.status(304);
+        return Buffer.alloc(0);
+      }
+      if (!accepts(request.raw).encoding('gzip')) return plain();
+      reply.header('content-encoding', 'gzip');
+      return gzipped();
+    },
+
+    async listCards({ viewer, query }) {
       const now = Date.now();
-      const pins = board.timelineAt(now).earliest(now, ({ night }) => canSee(viewer, night));
-      return encodeObject<Page<Pin>>({
-        items: encodeList(pins.map((entry) => entry.pinJson)),
-        nextCursor: encodeAscii(null),
+      const items = query.occurrences.flatMap((key) => {
+        const [nightId, sequence] = key.split(':');
+        const entry = board.entryAt(nightId!, Number(sequence));
+        return entry &&
+          entry.end > now &&
+          isOpen(entry.night.series, entry.occurrence, now) &&
+          canSee(viewer, entry.night)
+          ? entry
+          : [];
       });
+      await refreshTallies(viewer, items);
+      return cardPageJson(board, viewer, { items, nextCursor: null });
     },
   };
 }
