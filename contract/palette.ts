@@ -1,4 +1,4 @@
-// Every colour of the app and of the hosted sign-in page. LOOK.md says where each is used.
+// Every colour of the app and of the server's pages. LOOK.md says where each is used.
 
 const light = {
   page: '#FFFDED',
@@ -21,6 +21,12 @@ const light = {
   banner: '#FFF2DD',
   onBanner: '#7A4D00',
   scrim: '#04171999',
+  sea: '#C5E4E4',
+  abroad: '#E6E3D5',
+  land: '#FFFDED',
+  landWarm: '#FAF2DC',
+  landCool: '#F0F5E1',
+  border: '#A9B8AC',
 };
 
 export type Palette = typeof light;
@@ -42,6 +48,12 @@ const dark: Palette = {
   banner: '#43300B',
   onBanner: '#FFDDA1',
   scrim: '#000000B3',
+  sea: '#031316',
+  abroad: '#1A2A2C',
+  land: '#12383D',
+  landWarm: '#193F3F',
+  landCool: '#0F3239',
+  border: '#3A6E70',
 };
 
 export const PALETTES = { light, dark };

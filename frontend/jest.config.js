@@ -11,6 +11,8 @@ const UNTRANSPILED = [
   '@noble',
   '@reduxjs',
   'immer',
+  'supercluster',
+  'kdbush',
   'react-redux',
 ];
 

@@ -1,6 +1,8 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { preloadBundles } from '@/navigation/deferred';
+import { pinsApi } from '@/services/api/pins';
 import { shownToday } from '@/services/api/today';
 import { connectLive } from '@/services/live';
 import { keepAppOffline } from '@/services/releases';
@@ -8,6 +10,7 @@ import { useAppDispatch, useAppSelector, useOffline } from './use-store';
 
 const LIST_WAIT_MS = 1500;
 const IDLE_AFTER_MS = 3000;
+const PINS_EVERY_MS = 10 * 60_000;
 
 function useElapsed(ms: number): boolean {
   const [elapsed, setElapsed] = useState(false);
@@ -27,6 +30,11 @@ export function useBackgroundWork() {
   const drawn = useElapsed(LIST_WAIT_MS) || listed;
   const idle = useElapsed(IDLE_AFTER_MS);
 
+  // Held here, so that the map works offline for someone who has only used Today.
+  pinsApi.usePinListQuery(idle ? undefined : skipToken, {
+    pollingInterval: PINS_EVERY_MS,
+    selectFromResult: () => ({}),
+  });
   useEffect(() => (token && drawn ? dispatch(connectLive(token)) : undefined), [token, drawn, dispatch]);
   useEffect(() => {
     if (Platform.OS !== 'web' || offline || !drawn) return;

@@ -2,19 +2,21 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { StackRoutes } from '@/navigation/routes';
 import { nightsApi, type NightView } from '@/services/api/nights';
-import { keptCard, shownToday } from '@/services/api/today';
+import { keptPin, shownPins } from '@/services/api/pins';
+import { keptCard, todayLoadedAt } from '@/services/api/today';
 import { serverTime } from '@/services/clock';
 import { isMissing } from '@/services/refusals';
 import { useKeptFresh } from './use-kept-fresh';
 import { useWatchedNights } from './use-live-counts';
 import { useAppSelector } from './use-store';
 
-/** A night's detail. Until it loads, and offline, its kept card stands in, and `whole` is false. */
+/** A night's detail. Until it loads, and offline, its kept card or pin stands in, and `whole` is false. */
 export function useNight(id: string, date?: string) {
   const navigation = useNavigation<NavigationProp<StackRoutes, 'Night'>>();
   const query = nightsApi.useNightQuery({ id, date });
   const card = useAppSelector((state) => keptCard(state, id, date));
-  const cardLoadedAt = useAppSelector((state) => shownToday(state)?.clock.now);
+  const pin = useAppSelector((state) => (card ? undefined : keptPin(state, id, date)));
+  const keptAt = useAppSelector((state) => (pin ? shownPins(state)?.loadedAt : todayLoadedAt(state)));
   useKeptFresh(query);
   useWatchedNights(query.data ? [query.data.id] : []);
 
@@ -27,8 +29,11 @@ export function useNight(id: string, date?: string) {
   const missing = isMissing(query.error);
   const loaded =
     query.currentData ?? (query.data?.id === id && query.data.occurrenceDate === date ? query.data : undefined);
-  const fromCard: NightView | undefined = card && {
-    ...card,
+  const kept = card ?? pin;
+  const fromCard: NightView | undefined = kept && {
+    friendCount: 0,
+    friendIds: [],
+    ...kept,
     posterUrl: null,
     address: null,
     description: null,
@@ -44,6 +49,8 @@ export function useNight(id: string, date?: string) {
     missing,
     night: missing ? undefined : (loaded ?? fromCard),
     whole: Boolean(loaded),
-    loadedAt: loaded ? serverTime(query.fulfilledTimeStamp) : cardLoadedAt ? Date.parse(cardLoadedAt) : undefined,
+    /** A pin has no counts. */
+    counted: Boolean(loaded ?? card),
+    loadedAt: loaded ? serverTime(query.fulfilledTimeStamp) : keptAt,
   };
 }

@@ -1,5 +1,5 @@
 import { kmBetween, type Point } from '@nightlife/contract/distance';
-import { useMe } from './use-me';
+import { useCity, useMe } from './use-me';
 import { useAppSelector, useOffline } from './use-store';
 
 /** Where lists are for: the position if there is one, else the saved city. */
@@ -25,4 +25,10 @@ export function usePlace() {
 export function useDistanceKm({ lat, lng }: { lat: number | null; lng: number | null }): number | undefined {
   const point = useAppSelector((state) => state.position.point);
   return point && lat !== null && lng !== null ? kmBetween(point, { lat, lng }) : undefined;
+}
+
+/** What "near" is measured from: the position, else the centre of the saved city. */
+export function useOrigin(): Point | undefined {
+  const city = useCity(useMe().cityId);
+  return usePlace().point ?? city;
 }

@@ -1,4 +1,4 @@
-import type { NightType, Section } from '@nightlife/contract';
+import type { Section } from '@nightlife/contract';
 import { kmBetween } from '@nightlife/contract/distance';
 import { LIMITS } from '@nightlife/contract/vocabulary';
 import { skipToken } from '@reduxjs/toolkit/query';
@@ -18,23 +18,12 @@ import { locate } from '@/services/locator';
 import { savePreferences } from '@/services/profile';
 import { showRefusal } from '@/services/refusals';
 import { isOutdated, sortIntoSections } from '@/utils/today-sections';
+import { useFilters } from './use-filters';
 import { useKeptFresh } from './use-kept-fresh';
 import { useCity, useMe } from './use-me';
 import { useNow } from './use-now';
 import { usePlace } from './use-place';
 import { useAppDispatch, useAppSelector } from './use-store';
-
-export interface TodayFilters {
-  going: boolean;
-  friendsGoing: boolean;
-  myUniversity: boolean;
-  types: NightType[];
-}
-
-const passes = (card: ListedCard, { friendsGoing, myUniversity, types }: TodayFilters) =>
-  (!friendsGoing || card.friendCount > 0) &&
-  (!myUniversity || card.myUniversity) &&
-  (types.length === 0 || types.includes(card.type));
 
 /** The server's list for a place and filters. It is asked again as it grows old, and when time outdates its sections. */
 function useServerList(args: TodayArgs | undefined, now: number) {
@@ -64,18 +53,16 @@ function useCityOfPosition(list: TodayList | undefined) {
 }
 
 /** The Today list: the server's answer when there is one, and until then what can be made of the last one. */
-export function useToday(chosen: TodayFilters) {
+export function useToday() {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const { cityId, universityId } = useMe();
+  const { cityId } = useMe();
   const { place, point, status } = usePlace();
   const kept = useAppSelector(shownToday);
   const [refreshing, setRefreshing] = useState(false);
   const [fetchPage, paging] = todayApi.useNextPageMutation();
 
-  const filters = { ...chosen, myUniversity: chosen.myUniversity && universityId !== null };
-  const { going, friendsGoing, myUniversity, types } = filters;
-  const narrowed = friendsGoing || myUniversity || types.length > 0;
+  const { going, friendsGoing, myUniversity, types, narrowed, passes } = useFilters();
   // A fix usually comes in a moment. Waiting for it saves a call, and a list that would be replaced at once.
   const locating = status === 'looking' || status === 'slow';
   const here = status === 'looking' || (status === 'slow' && kept?.located) ? undefined : place;
@@ -108,12 +95,7 @@ export function useToday(chosen: TodayFilters) {
   const clock = (list ?? kept)?.clock;
 
   return {
-    cards:
-      source &&
-      sortIntoSections(
-        source.filter((card) => passes(card, filters)),
-        { now, clock, point: going ? undefined : point },
-      ),
+    cards: source && sortIntoSections(source.filter(passes), { now, clock, point: going ? undefined : point }),
     /** Unknown while the list is still that of an earlier position. */
     city: point && list && !fresh && !whole.fresh && error ? undefined : city,
     located: Boolean(point) || locating,

@@ -179,6 +179,11 @@ export const english = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     improve: 'Improve this map',
+    all: 'All',
+    country: 'Whole country',
+    bubble: '{{count}} nights, zoom in',
+    emptyFiltered: 'No nights match these filters.',
+    credits: '© OpenStreetMap, DGT and others',
   },
   artists: {
     search: 'Search artists',
@@ -282,7 +287,7 @@ export const english = {
     weekly: 'Repeats every week',
     venue: 'Venue name',
     address: 'Address',
-    addressHint: 'Search for a street or venue, or paste coordinates.',
+    addressHint: 'Search for a venue or street, or paste coordinates or a maps link.',
     addressMissing: 'Choose an address from the results, paste coordinates or use your position.',
     noAddresses: 'No address found. Some streets are missing: paste coordinates from a maps app, or use your position.',
     useCoordinates: 'Use these coordinates',
@@ -354,6 +359,13 @@ export const english = {
     groups: { drafts: 'Drafts', upcoming: 'Upcoming', past: 'Past' },
     positionApproximate:
       'Your position is only approximate, so it was not used. Allow precise location and try outdoors, or search for the address.',
+    movePoint: 'Tap the map to move the pin.',
+    pointAt: '{{town}}, at {{place}}',
+    pointFrom: '{{town}}, {{distance}} from {{place}}',
+    noPoint:
+      'This link holds no point. Short links never do: open it, tap the place, and copy the full address or the coordinates.',
+    route:
+      'This is the link of a route, and does not say where it ends. Open the venue itself, and copy that link or its coordinates.',
   },
   moderation: {
     reports: 'Reports',

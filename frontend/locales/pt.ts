@@ -182,6 +182,11 @@ export const portuguese: typeof english = {
     zoomIn: 'Aproximar',
     zoomOut: 'Afastar',
     improve: 'Melhorar este mapa',
+    all: 'Todas',
+    country: 'País inteiro',
+    bubble: '{{count}} noites, aproximar',
+    emptyFiltered: 'Nenhuma noite corresponde a estes filtros.',
+    credits: '© OpenStreetMap, DGT e outros',
   },
   artists: {
     search: 'Procurar artistas',
@@ -286,7 +291,7 @@ export const portuguese: typeof english = {
     weekly: 'Repete-se todas as semanas',
     venue: 'Nome do local',
     address: 'Morada',
-    addressHint: 'Procura uma rua ou um local, ou cola coordenadas.',
+    addressHint: 'Pesquisa um local ou uma rua, ou cola coordenadas ou uma ligação de mapas.',
     addressMissing: 'Escolhe uma morada dos resultados, cola coordenadas ou usa a tua posição.',
     noAddresses:
       'Nenhuma morada encontrada. Faltam algumas ruas: cola coordenadas de uma app de mapas ou usa a tua posição.',
@@ -359,6 +364,13 @@ export const portuguese: typeof english = {
     groups: { drafts: 'Rascunhos', upcoming: 'Próximas', past: 'Passadas' },
     positionApproximate:
       'A tua posição é só aproximada, por isso não foi usada. Permite a localização exata e tenta ao ar livre, ou pesquisa a morada.',
+    movePoint: 'Toca no mapa para mudares o marcador.',
+    pointAt: '{{town}}, junto a {{place}}',
+    pointFrom: '{{town}}, a {{distance}} de {{place}}',
+    noPoint:
+      'Esta ligação não contém um ponto. As ligações curtas nunca o têm: abre-a, toca no local e copia o endereço completo ou as coordenadas.',
+    route:
+      'Esta é a ligação de um percurso e não diz onde ele acaba. Abre o próprio local e copia essa ligação ou as coordenadas.',
   },
   moderation: {
     reports: 'Denúncias',

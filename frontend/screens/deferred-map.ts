@@ -1,3 +1,3 @@
-// The maps, the sheet and the animation libraries under it. On the web they load last.
+// The maps. On the web they load after the other screens.
 export { MiniMap } from '@/components/map/mini-map';
 export { MapScreen } from './map';

@@ -48,7 +48,7 @@ test('an approximate position is not taken for the venue, and a precise one is',
     lng: -8.4198,
     cityId: 'coimbra',
     municipality: 'Coimbra',
-    nearby: null,
+    nearby: { name: 'Praça', meters: 80 },
   });
   await phone.start();
   Location.getCurrentPositionAsync.mockResolvedValue(at(2000));

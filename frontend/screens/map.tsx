@@ -1,85 +1,85 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { REGIONS } from '@/components/map/map-props';
-import { PinSheet } from '@/components/map/pin-sheet';
-import { PinSummary } from '@/components/map/pin-summary';
-import { canDrawMap, VenueMap } from '@/components/map/venue-map';
+import { View } from 'react-native';
+import { PinList } from '@/components/map/pin-list';
+import { PinMap } from '@/components/map/pin-map';
+import { canDrawMap } from '@/components/map/venue-map';
+import { FilterChips } from '@/components/today/filter-chips';
 import { Button } from '@/components/ui/button';
-import { ChipChoice } from '@/components/ui/chips';
+import { RadioChips } from '@/components/ui/chips';
 import { BannerSlot, Screen } from '@/components/ui/screen';
-import { Banner, Loading, Notice, Pending } from '@/components/ui/states';
-import { useCity, useMe } from '@/hooks/use-me';
-import { useMapboxToken, usePins } from '@/hooks/use-pins';
+import { Banner, Loading, Pending } from '@/components/ui/states';
+import { useMapboxToken } from '@/hooks/use-mapbox-token';
+import { usePins, type Period } from '@/hooks/use-pins';
+import { useAppDispatch, useOffline } from '@/hooks/use-store';
+import { refusalText } from '@/services/refusals';
+import { filtersCleared } from '@/store/filters';
 import { layout } from '@/styles/theme';
-import { venuesOf } from '@/utils/venues';
-
-const REGION_OF_ZONE = {
-  'Europe/Lisbon': 'mainland',
-  'Atlantic/Madeira': 'madeira',
-  'Atlantic/Azores': 'azores',
-} as const;
 
 export function MapScreen() {
   const { t } = useTranslation();
-  const { query, pins } = usePins();
+  const dispatch = useAppDispatch();
+  const offline = useOffline();
+  const [period, setPeriod] = useState<Period>('all');
+  const { query, pins, confirmed, filtered, loadedAt } = usePins(period);
   const token = useMapboxToken();
-  const home = useCity(useMe().cityId);
-  const [region, setRegion] = useState(REGION_OF_ZONE[home?.timeZone ?? 'Europe/Lisbon']);
   const [tilesFailed, setTilesFailed] = useState(false);
-  const [pickedIds, setPickedIds] = useState(new Set<string>());
-  const venues = pins && venuesOf(pins);
-  const picked = pins?.filter(({ id }) => pickedIds.has(id)) ?? [];
+  // Once drawn, the map stays while another chip's pins load.
+  const [opened, setOpened] = useState(false);
+  if (pins && !opened) setOpened(true);
 
-  function content() {
-    if (!pins || !venues || (pins.length === 0 && query.error)) return <Pending query={query} />;
-    if (token === undefined) return <Loading />;
-    if (tilesFailed || !canDrawMap(token)) {
+  function clearChips() {
+    setPeriod('all');
+    dispatch(filtersCleared());
+  }
+
+  function notice() {
+    if (query.error && !offline && !query.isFetching)
       return (
-        <FlatList
-          data={pins}
-          renderItem={({ item }) => <PinSummary pin={item} />}
-          contentContainerStyle={[layout.column, layout.padded]}
-          ListHeaderComponent={
-            <Banner icon="map" text={t('map.asList')}>
-              {tilesFailed && (
-                <Button title={t('common.retry')} look="outlined" onPress={() => setTilesFailed(false)} />
-              )}
-            </Banner>
-          }
-          ListEmptyComponent={<Notice icon="map" text={t('map.empty')} />}
-        />
+        <Banner text={refusalText(query.error)}>
+          <Button title={t('common.retry')} look="outlined" onPress={() => query.refetch()} />
+        </Banner>
       );
-    }
+    if (pins?.length) return null;
+    if (!confirmed) return offline && <Banner icon="map" text={t('today.nothingKept')} />;
     return (
-      <>
-        {pins.length === 0 && (
-          <BannerSlot>
-            <Banner icon="map" text={t('map.empty')} />
-          </BannerSlot>
-        )}
-        <ChipChoice
-          options={{ mainland: t('map.mainland'), madeira: t('map.madeira'), azores: t('map.azores') }}
-          value={region}
-          onChange={setRegion}
-        />
-        <GestureHandlerRootView style={[layout.fill, { overflow: 'hidden' }]}>
-          <VenueMap
-            token={token}
-            bounds={REGIONS[region]}
-            venues={venues}
-            onPick={(some) => setPickedIds(new Set(some.flatMap(({ nights }) => nights.map(({ id }) => id))))}
-            onFailure={() => setTilesFailed(true)}
-          />
-          {picked.length > 0 && <PinSheet pins={picked} onClose={() => setPickedIds(new Set())} />}
-        </GestureHandlerRootView>
-      </>
+      <Banner icon="map" text={t(filtered ? 'map.emptyFiltered' : 'map.empty')}>
+        {filtered && <Button title={t('today.clearFilters')} look="outlined" onPress={clearChips} />}
+      </Banner>
     );
   }
 
+  function content() {
+    if (!opened) return <Pending query={query} />;
+    if (token === undefined) return <Loading />;
+    const banner = notice();
+    if (canDrawMap(token) && !tilesFailed)
+      return (
+        <>
+          {banner && <BannerSlot>{banner}</BannerSlot>}
+          <PinMap token={token} pins={pins} onFailure={() => setTilesFailed(true)} />
+        </>
+      );
+    const header = (
+      <View style={[layout.stack, { marginVertical: 4 }]}>
+        <Banner icon="map" text={t('map.asList')}>
+          {tilesFailed && <Button title={t('common.retry')} look="outlined" onPress={() => setTilesFailed(false)} />}
+        </Banner>
+        {banner}
+      </View>
+    );
+    return <PinList pins={pins ?? []} header={header} onRefresh={query.refetch} />;
+  }
+
   return (
-    <Screen kind="tab" title={t('tabs.Map')}>
+    <Screen kind="tab" title={t('tabs.Map')} loadedAt={loadedAt}>
+      <FilterChips>
+        <RadioChips
+          options={{ all: t('map.all'), tonight: t('today.tonight'), weekend: t('today.weekend') }}
+          value={period}
+          onChange={setPeriod}
+        />
+      </FilterChips>
       {content()}
     </Screen>
   );

@@ -25,7 +25,7 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
   const { role } = useMe();
   const now = useNow();
   const offline = useOffline();
-  const { query, night, missing, whole, loadedAt } = useNight(params.id, params.date);
+  const { query, night, missing, whole, counted, loadedAt } = useNight(params.id, params.date);
   const showDate = (date: string) => navigation.setParams({ date });
   if (!night)
     return (
@@ -56,7 +56,7 @@ export function NightScreen({ route: { params }, navigation }: ScreenProps<'Nigh
       <Page key={night.sequence}>
         {!published && <Banner text={t(night.status === 'hidden' ? 'status.hiddenWhy' : 'status.draft')} />}
         <NightHeadline night={night} />
-        <CrowdPanel night={night} whole={whole} />
+        {counted && <CrowdPanel night={night} whole={whole} />}
         <VenuePanel night={night} />
         {night.lineup.length > 0 && (
           <Panel title={t('night.lineup')}>

@@ -14,11 +14,10 @@ import { Button, IconButton } from '@/components/ui/button';
 import { BannerSlot, Page, Screen } from '@/components/ui/screen';
 import { Banner, Failure, Notice } from '@/components/ui/states';
 import { usePlace } from '@/hooks/use-place';
-import { useOffline } from '@/hooks/use-store';
-import { useToday, type TodayFilters } from '@/hooks/use-today';
+import { useAppDispatch, useAppSelector, useOffline } from '@/hooks/use-store';
+import { useToday } from '@/hooks/use-today';
+import { filtersCleared } from '@/store/filters';
 import { hasNear } from '@/utils/today-rows';
-
-const NO_FILTERS: TodayFilters = { going: false, friendsGoing: false, myUniversity: false, types: [] };
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -26,9 +25,10 @@ export function TodayScreen() {
   const focused = useIsFocused();
   const offline = useOffline();
   const { point, status, fault, mustChoose } = usePlace();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const dispatch = useAppDispatch();
+  const filters = useAppSelector((state) => state.filters);
   const [choosing, setChoosing] = useState(false);
-  const today = useToday(filters);
+  const today = useToday();
   const { cards, city, confirmed, error } = today;
 
   const outOfReach = Boolean(point && city && kmBetween(point, city) > LIMITS.nearbyKm);
@@ -41,7 +41,7 @@ export function TodayScreen() {
     if (today.narrowed || filters.going) {
       return (
         <Notice icon="moon" text={t(today.narrowed ? 'today.emptyFiltered' : 'today.noMarks')}>
-          <Button title={t('today.clearFilters')} look="outlined" onPress={() => setFilters(NO_FILTERS)} />
+          <Button title={t('today.clearFilters')} look="outlined" onPress={() => dispatch(filtersCleared())} />
         </Notice>
       );
     }
@@ -96,7 +96,7 @@ export function TodayScreen() {
           <LocationFaultBanner fault={fault} />
         </BannerSlot>
       )}
-      <FilterChips filters={filters} onChange={setFilters} />
+      <FilterChips />
       {cards && (confirmed || anyCard || offline) ? (
         <TodayList
           // Another list starts at its top.

@@ -6,4 +6,5 @@ export const bundles = {
   night: async () => require('@/screens/night') as typeof import('@/screens/night'),
   screens: async () => require('@/screens/deferred') as typeof import('@/screens/deferred'),
   map: async () => require('@/screens/deferred-map') as typeof import('@/screens/deferred-map'),
+  sheet: async () => require('@/components/ui/list-sheet') as typeof import('@/components/ui/list-sheet'),
 };

@@ -6,4 +6,5 @@ export const bundles = {
   night: () => import('@/screens/night'),
   screens: () => import('@/screens/deferred'),
   map: () => import('@/screens/deferred-map'),
+  sheet: () => import('@/components/ui/list-sheet'),
 };

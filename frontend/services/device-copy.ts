@@ -7,19 +7,19 @@ import { accountApi } from './api/account';
 import { api } from './api/base';
 import { catalogApi } from './api/catalog';
 import { friendsApi } from './api/friends';
-import { nightsApi } from './api/nights';
+import { forDevice, pinsApi, type PinList } from './api/pins';
 import { keptCards, todayApi } from './api/today';
 import { readPart, writePart } from './device-storage';
 
 // The answers that are kept on the device, so that the app opens at once and works offline. Each is stored under its
-// endpoint's name. Release 0.1.0 stored `me`, `cities` and `pins` in the same form: rename a part if its form changes.
+// endpoint's name. Devices hold what earlier releases stored, `pins` among it: rename a part if its form changes.
 const KEPT = {
   me: accountApi.endpoints.me.select(),
   alerts: accountApi.endpoints.alerts.select(),
   cities: catalogApi.endpoints.cities.select(),
   universities: catalogApi.endpoints.universities.select(),
   friends: friendsApi.endpoints.friends.select(),
-  pins: nightsApi.endpoints.pins.select(),
+  pinList: pinsApi.endpoints.pinList.select(),
   today: todayApi.endpoints.today.select({}),
   myGoing: todayApi.endpoints.myGoing.select(),
 };
@@ -38,6 +38,12 @@ export const restoreCopy =
     dispatch(countsLoaded({ counts: (counts ?? {}) as Record<string, GoingState>, askedAt: 0 }));
     dispatch(api.util.upsertQueryEntries(entries.filter(({ value }) => value) as never));
   };
+
+function keptPartOf(name: string, data: unknown) {
+  // The position is not kept.
+  if (name === 'today') return { ...(data as object), asked: undefined };
+  return name === 'pinList' ? forDevice(data as PinList) : data;
+}
 
 function keptCounts(state: RootState): Record<string, GoingState> {
   return Object.fromEntries(
@@ -61,8 +67,7 @@ export function keepCopy(store: Store): () => void {
     };
     for (const [name, select] of Object.entries(KEPT)) {
       const { data } = select(state);
-      // The position is not kept.
-      writeChanged(name, data, () => JSON.stringify(name === 'today' ? { ...data, asked: undefined } : data));
+      writeChanged(name, data, () => JSON.stringify(keptPartOf(name, data)));
     }
     const counts = JSON.stringify(keptCounts(state));
     writeChanged('counts', counts, () => counts);

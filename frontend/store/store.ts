@@ -1,13 +1,14 @@
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '@/services/api/base';
 import { counts } from './counts';
+import { filters } from './filters';
 import { notices } from './notices';
 import { pendingMarks } from './pending-marks';
 import { pendingProfile } from './pending-profile';
 import { position } from './position';
 import { session, sessionEnded } from './session';
 
-const slices = combineSlices(api, counts, notices, pendingMarks, pendingProfile, position, session);
+const slices = combineSlices(api, counts, filters, notices, pendingMarks, pendingProfile, position, session);
 export type RootState = ReturnType<typeof slices>;
 
 export const createStore = () =>

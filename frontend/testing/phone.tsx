@@ -40,6 +40,17 @@ export const CARD = {
   going: false,
 };
 
+export const pinOf = ({
+  friendIds,
+  myUniversity,
+  distanceKm,
+  goingCount,
+  universityCount,
+  friendCount,
+  going,
+  ...pin
+}) => pin;
+
 const page = (...items) => ({ items, nextCursor: null });
 
 function listenable(emitter, event) {
@@ -104,7 +115,8 @@ export function setUpPhone() {
         nearestCityId: 'coimbra',
         clock: { now: new Date().toISOString(), utcOffsets: { 'Europe/Lisbon': 0 } },
       }),
-      'GET /nights/pins': () => page(card),
+      'GET /nights/pins': () => page(pinOf(card)),
+      'GET /nights/cards': () => page(card),
       'GET /nights/night-1': () => ({
         ...card,
         posterUrl: null,
@@ -129,7 +141,13 @@ export function setUpPhone() {
       };
       phone.calls.push(call);
       const json = JSON.stringify(answers[call.route](call.body));
-      const response = { ok: true, status: json ? 200 : 204, text: async () => json, clone: () => response };
+      const response = {
+        ok: true,
+        status: json ? 200 : 204,
+        headers: new Headers(),
+        text: async () => json,
+        clone: () => response,
+      };
       return response;
     };
     io.mockImplementation(() => {

@@ -1,4 +1,8 @@
+import type { PointDescription } from '@nightlife/contract';
+import type { Point } from '@nightlife/contract/distance';
 import { queryWords } from '@nightlife/contract/search-text';
+import type { TFunction } from 'i18next';
+import { distanceText } from './night-text';
 
 const POSTAL_CODE = /\b\d{4}-\d{3}\b/;
 
@@ -16,3 +20,15 @@ export function withDoor(label: string, typed: string): string {
   const [name, ...rest] = label.split(', ');
   return [[name, ...door].join(' '), POSTAL_CODE.exec(typed)?.[0], ...rest].filter(Boolean).join(', ');
 }
+
+/** "Coimbra, 80 m from Praça da República". */
+export function pointInWords(
+  t: TFunction,
+  { municipality: town, nearby: { name: place, meters } }: PointDescription,
+): string {
+  if (meters < 15) return t('editor.pointAt', { town, place });
+  const distance = meters < 945 ? `${Math.round(meters / 10) * 10} m` : distanceText(t, meters / 1000);
+  return t('editor.pointFrom', { town, place, distance });
+}
+
+export const pointText = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -1,28 +1,37 @@
 import type { Point } from '@nightlife/contract/distance';
+import { convert } from 'geo-coordinates-parser';
 
-const DEGREES_MINUTES_SECONDS = /(\d+)\s*[°º]\s*(\d+)\s*['′’]\s*(\d+(?:[.,]\d+)?)\s*["″”]/g;
-const PAIR = /^\(?\s*([+-]?\d{1,2}[.,]\d+)\s*[°º]?\s*([NS]?)[\s,;]+([+-]?\d{1,3}[.,]\d+)\s*[°º]?\s*([EWO]?)\s*\)?$/i;
+const DECIMAL_PAIR =
+  /^([NS]?) ?([+-]?\d{1,2}[.,]\d+) ?[°º]? ?([NS]?)[ ,;/]+([EW]?) ?([+-]?\d{1,3}[.,]\d+) ?[°º]? ?([EW]?)$/;
+const LONGEST = 100;
 
 /** A number as people type it: with a decimal point or comma, and either minus sign. */
 export const readNumber = (text: string) =>
   text.trim() === '' ? undefined : Number(text.replace('−', '-').replace(',', '.'));
 
-/** Reads coordinates as maps apps copy them: decimal, in degrees and minutes, or inside a link. */
-export function readCoordinates(pasted: string): Point | undefined {
-  const inLink =
-    /(?:!3d)(-?\d+\.\d+)!4d(-?\d+\.\d+)/.exec(pasted) ??
-    /(?:@|geo:|[?&](?:q|ll|coordinate)=)(-?\d+\.\d+)(?:,|%2C)(-?\d+\.\d+)/i.exec(pasted);
-  if (inLink) return { lat: Number(inLink[1]), lng: Number(inLink[2]) };
+/** Reads a pair in decimal degrees, or in degrees, minutes and seconds, with Portuguese or English compass letters. */
+export function readCoordinates(typed: string): Point | undefined {
+  const text = typed
+    .toUpperCase()
+    .replace(/\b(LAT(ITUDE)?|LONG?(ITUDE)?|LNG|GPS)\b:?|[()\p{Cf}]/gu, '')
+    .replace(/[−–]/g, '-')
+    .replace(/(?<![A-Z])O(?![A-Z])/g, 'W')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (text.length > LONGEST) return undefined;
 
-  const decimal = pasted
-    .trim()
-    .replace(/−/g, '-')
-    .replace(DEGREES_MINUTES_SECONDS, (_, degrees, minutes, seconds) =>
-      (Number(degrees) + minutes / 60 + readNumber(seconds)! / 3600).toFixed(6),
-    );
-  const [, lat, northSouth, lng, eastWest] = PAIR.exec(decimal) ?? [];
-  if (!lat || !lng) return undefined;
-  const signed = (number: string, letter = '') =>
-    /[SWO]/i.test(letter) ? -Math.abs(readNumber(number)!) : readNumber(number)!;
-  return { lat: signed(lat, northSouth), lng: signed(lng, eastWest) };
+  // The library would read "40.20, -8.43" as degrees and minutes.
+  const [, north = '', lat, south = '', east = '', lng, west = ''] = DECIMAL_PAIR.exec(text) ?? [];
+  const signed = (number: string, letters: string) =>
+    /[SW]/.test(letters) ? -Math.abs(readNumber(number)!) : readNumber(number)!;
+  if (lat && lng) return { lat: signed(lat, north + south), lng: signed(lng, east + west) };
+
+  // It would also find a point in a postal code or a door number.
+  if (!/\d ?[°º:D].*\d ?[°º:D]|[NS].*\d.*[EW]/.test(text)) return undefined;
+  try {
+    const { decimalLatitude, decimalLongitude } = convert(text, 6);
+    return { lat: decimalLatitude, lng: decimalLongitude };
+  } catch {
+    return undefined;
+  }
 }

@@ -7,7 +7,6 @@ import { wallClockAfter } from './night-text';
 export interface VenuePlace {
   lat: number;
   lng: number;
-  cityId: string;
   /** The address that the point was chosen or confirmed for. */
   address: string;
 }
@@ -46,7 +45,7 @@ export function valuesOf(night?: NightView): NightFormValues {
     weekly: night?.weekly ?? false,
     venueName: night?.venueName ?? '',
     address,
-    place: night?.cityId ? { lat: night.lat!, lng: night.lng!, cityId: night.cityId, address } : null,
+    place: night?.cityId ? { lat: night.lat!, lng: night.lng!, address } : null,
     lineup: night?.lineup.map(({ id, name }) => ({ id, name })) ?? [],
     universityIds: night?.universityIds?.length ? night.universityIds : null,
     nextAct: '',

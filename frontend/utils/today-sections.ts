@@ -1,4 +1,4 @@
-import type { Section, Today } from '@nightlife/contract';
+import type { Pin, Section, Today } from '@nightlife/contract';
 import { kmBetween, type Point } from '@nightlife/contract/distance';
 import { readWallClock, sectionOf, windowsOn } from '@nightlife/contract/sections';
 import { LIMITS, SECTIONS } from '@nightlife/contract/vocabulary';
@@ -24,7 +24,7 @@ const notBefore = (now: number, clock?: Clock) => Math.max(now, clock ? Date.par
 const wallClockAt = (now: number, zone: ListedCard['timeZone'], clock?: Clock) =>
   now + (clock?.utcOffsets[zone] ?? 0) * 60_000;
 
-function sectionAt({ startAt, endAt, localStart, timeZone }: ListedCard, now: number, clock?: Clock) {
+export function sectionAt({ startAt, endAt, localStart, timeZone }: Pin, now: number, clock?: Clock) {
   const times = { start: Date.parse(startAt), end: Date.parse(endAt), wallStart: readWallClock(localStart) };
   return sectionOf(times, now, windowsOn(wallClockAt(now, timeZone, clock)));
 }

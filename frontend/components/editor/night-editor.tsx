@@ -84,8 +84,8 @@ export function NightEditor({ opened, values }: { opened?: NightView; values: Ni
               <TimeFields lastDate={published && night.weekly ? seriesStartOf(night).localStart : undefined} />
             </Panel>
             <Panel ref={anchor('venueName', 'address', 'place')}>
-              <NightTextField name="venueName" label={t('editor.venue')} />
               <PlaceField />
+              <NightTextField name="venueName" label={t('editor.venue')} />
             </Panel>
             <Panel ref={anchor('lineup', 'nextAct')} title={t('night.lineup')}>
               <LineupField />

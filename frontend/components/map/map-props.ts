@@ -1,28 +1,26 @@
-import type { Venue } from '@/utils/venues';
+import type { Point } from '@nightlife/contract/distance';
+import type { Bounds, MapView } from '@/utils/map-frames';
 
-/** South-west and north-east corners, as latitude and longitude. */
-export type Bounds = [[number, number], [number, number]];
+export interface MapMark extends Point {
+  key: string;
+  count: number;
+  /** For screen readers. A mark without one cannot be tapped. */
+  label?: string;
+}
 
-export const REGIONS = {
-  mainland: [
-    [36.9, -9.6],
-    [42.2, -6.1],
-  ],
-  madeira: [
-    [32.4, -17.3],
-    [33.2, -16.2],
-  ],
-  azores: [
-    [36.8, -31.4],
-    [39.8, -24.9],
-  ],
-} satisfies Record<string, Bounds>;
-
-export interface VenueMapProps {
+export interface VenueMapProps<Mark extends MapMark> {
   token: string | null;
-  bounds: Bounds;
-  venues: Venue[];
-  /** Gets every venue under the finger. Without it the map is a still picture. */
-  onPick?: (venues: Venue[]) => void;
+  /** The map moves here each time it is given a new object. */
+  frame: { bounds: Bounds; padding?: number };
+  marks: Mark[];
+  /** Where the person is. */
+  here?: Point;
+  onView?: (view: MapView) => void;
+  onMark?: (mark: Mark) => void;
+  /** Gets the point that was tapped, or that the mark was dragged to. Without it or `onMark`, the map is a still picture. */
+  onPoint?: (point: Point) => void;
   onFailure: () => void;
 }
+
+/** In pixels, across. */
+export const markSize = (count: number) => (count === 1 ? 24 : count < 10 ? 32 : count < 100 ? 38 : 44);

@@ -1,10 +1,13 @@
-import { useEffect, useState } from 'react';
+import { kmBetween, type Point } from '@nightlife/contract/distance';
+import type { Camera } from '@rnmapbox/maps';
+import { useEffect, useRef, useState } from 'react';
 import { NativeModules, useColorScheme } from 'react-native';
 import { useTileDeadline } from '@/hooks/use-tile-deadline';
 import { layout, usePalette } from '@/styles/theme';
-import type { VenueMapProps } from './map-props';
+import { MAX_ZOOM, type Bounds } from '@/utils/map-frames';
+import { markSize, type MapMark, type VenueMapProps } from './map-props';
 
-export const canDrawMap = (token: string | null) => Boolean(token && NativeModules.RNMBXModule);
+export const canDrawMap = (token: string | null, _closeUp?: Bounds) => Boolean(token && NativeModules.RNMBXModule);
 
 // Importing Mapbox throws where its native module is missing, as in Expo Go.
 // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -23,20 +26,62 @@ function useMapboxReady(token: string | null): boolean {
   return ready;
 }
 
-export function VenueMap({ token, bounds: [[south, west], [north, east]], venues, onPick, onFailure }: VenueMapProps) {
-  const { MapView, Camera, ShapeSource, CircleLayer, StyleURL } = loadMapbox();
+const asFeature = ({ lat, lng }: Point, properties: object = {}) => ({
+  type: 'Feature' as const,
+  properties,
+  geometry: { type: 'Point' as const, coordinates: [lng, lat] },
+});
+
+function cameraFor({ bounds: [west, south, east, north], padding = 0 }: VenueMapProps<MapMark>['frame']) {
+  return {
+    bounds: { sw: [west, south], ne: [east, north] },
+    padding: { paddingLeft: padding, paddingRight: padding, paddingTop: padding, paddingBottom: padding },
+    animationDuration: 0,
+  };
+}
+
+export function VenueMap<Mark extends MapMark>({
+  token,
+  frame,
+  marks,
+  here,
+  onView,
+  onMark,
+  onPoint,
+  onFailure,
+}: VenueMapProps<Mark>) {
+  const { MapView, Camera, ShapeSource, CircleLayer, SymbolLayer, StyleURL } = loadMapbox();
   const ready = useMapboxReady(token);
-  const { highlight, onHighlight } = usePalette();
+  const palette = usePalette();
   const styleURL = useColorScheme() === 'dark' ? StyleURL.Dark : StyleURL.Street;
   const onLoaded = useTileDeadline(onFailure);
+  const camera = useRef<Camera>(null);
+  useEffect(() => camera.current?.setCamera(cameraFor(frame)), [frame]);
   if (!ready) return null;
 
-  const moves = Boolean(onPick);
-  const features = venues.map(({ key, lat, lng }) => ({
-    type: 'Feature' as const,
-    properties: { key },
-    geometry: { type: 'Point' as const, coordinates: [lng, lat] },
-  }));
+  const moves = Boolean(onMark ?? onPoint);
+  const features = marks.map((mark) =>
+    asFeature(mark, {
+      key: mark.key,
+      radius: markSize(mark.count) / 2,
+      text: mark.count > 1 ? String(mark.count) : '',
+    }),
+  );
+
+  // Mapbox gives every feature within 22 points of the finger, in no useful order.
+  function pick({
+    features: hit,
+    coordinates,
+  }: {
+    features: GeoJSON.Feature[];
+    coordinates: Record<'latitude' | 'longitude', number>;
+  }) {
+    const finger = { lat: coordinates.latitude, lng: coordinates.longitude };
+    const [nearest] = marks
+      .filter(({ key }) => hit.some(({ properties }) => properties?.key === key))
+      .sort((a, b) => kmBetween(finger, a) - kmBetween(finger, b));
+    if (nearest) onMark?.(nearest);
+  }
 
   return (
     <MapView
@@ -47,19 +92,41 @@ export function VenueMap({ token, bounds: [[south, west], [north, east]], venues
       zoomEnabled={moves}
       rotateEnabled={false}
       pitchEnabled={false}
+      // Android's default surface is not cut to rounded corners, and a form around the map would take its drags.
+      surfaceView={false}
+      requestDisallowInterceptTouchEvent={moves}
       onDidFinishLoadingStyle={onLoaded}
+      // Mapbox counts zoom in tiles of 512 pixels.
+      onMapIdle={({ properties: { bounds, zoom } }) =>
+        onView?.({ bounds: [...bounds.sw, ...bounds.ne] as Bounds, zoom: zoom + 1 })
+      }
+      onPress={({ geometry: { coordinates } }) => onPoint?.({ lat: coordinates[1]!, lng: coordinates[0]! })}
     >
-      <Camera bounds={{ sw: [west, south], ne: [east, north] }} animationDuration={0} />
-      <ShapeSource
-        id="venues"
-        shape={{ type: 'FeatureCollection', features }}
-        onPress={(hit) =>
-          onPick?.(venues.filter(({ key }) => hit.features.some((feature) => feature.properties?.key === key)))
-        }
-      >
+      <Camera ref={camera} defaultSettings={cameraFor(frame)} maxZoomLevel={MAX_ZOOM - 1} />
+      <ShapeSource id="here" shape={{ type: 'FeatureCollection', features: here ? [asFeature(here)] : [] }}>
         <CircleLayer
-          id="pins"
-          style={{ circleRadius: 10, circleColor: highlight, circleStrokeWidth: 2, circleStrokeColor: onHighlight }}
+          id="here-dot"
+          style={{
+            circleRadius: 6,
+            circleColor: palette.action,
+            circleStrokeWidth: 3,
+            circleStrokeColor: palette.onAction,
+          }}
+        />
+      </ShapeSource>
+      <ShapeSource id="marks" shape={{ type: 'FeatureCollection', features }} onPress={onMark && pick}>
+        <CircleLayer
+          id="mark-discs"
+          style={{
+            circleRadius: ['get', 'radius'],
+            circleColor: palette.highlight,
+            circleStrokeWidth: 2,
+            circleStrokeColor: palette.onHighlight,
+          }}
+        />
+        <SymbolLayer
+          id="mark-counts"
+          style={{ textField: ['get', 'text'], textSize: 14, textColor: palette.onHighlight, textAllowOverlap: true }}
         />
       </ShapeSource>
     </MapView>

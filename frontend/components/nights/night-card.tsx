@@ -1,3 +1,4 @@
+import type { Pin } from '@nightlife/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,8 @@ import { cardTimeText, crowdText, distanceText, friendsText } from '@/utils/nigh
 import { PosterCard } from './poster-card';
 
 interface NightCardProps {
-  card: ListedCard;
+  /** A pin is shown without counts. */
+  card: ListedCard | Pin;
   nameCity?: boolean;
   /** Under a heading that already says which day it is. */
   dayIsKnown?: boolean;
@@ -28,14 +30,15 @@ export const NightCard = memo(function NightCard({ card, nameCity, dayIsKnown }:
   const { going, ...counts } = useGoingState(card);
   const city = useCity(nameCity ? card.cityId : undefined);
   const km = useDistanceKm(card);
-  const friendNames = useFriendNames(card.friendIds);
+  const counted = 'friendIds' in card ? card : undefined;
+  const friendNames = useFriendNames(counted?.friendIds ?? []);
 
   const time = cardTimeText(t, card, useNow(), dayIsKnown);
   const type = t(`types.${card.type}`);
   const venue = city ? `${city.name} · ${card.venueName}` : card.venueName;
   const distance = km !== undefined && distanceText(t, km);
-  const crowd = crowdText(t, counts);
-  const friends = card.friendCount > 0 && friendsText(t, friendNames, card.friendCount);
+  const crowd = counted && crowdText(t, counts);
+  const friends = counted && counted.friendCount > 0 && friendsText(t, friendNames, counted.friendCount);
   const own = going && t('night.youAreGoing');
 
   return (
@@ -62,11 +65,13 @@ export const NightCard = memo(function NightCard({ card, nameCity, dayIsKnown }:
           {venue}
         </Words>
       </IconLine>
-      <IconLine icon="people-outline">
-        <Words size="detail" style={layout.fill}>
-          {crowd}
-        </Words>
-      </IconLine>
+      {crowd && (
+        <IconLine icon="people-outline">
+          <Words size="detail" style={layout.fill}>
+            {crowd}
+          </Words>
+        </IconLine>
+      )}
       <View style={layout.wrap}>
         <Badge text={type} />
         {friends && <Badge text={friends} fill="highlight" />}

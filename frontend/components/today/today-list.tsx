@@ -11,12 +11,12 @@ import { Heading, Words } from '@/components/ui/text';
 import { useWatchedNights } from '@/hooks/use-live-counts';
 import { useSteady } from '@/hooks/use-steady';
 import type { useToday } from '@/hooks/use-today';
+import { useWindowStart } from '@/hooks/use-window-start';
 import { layout, RADII, themedStyles } from '@/styles/theme';
 import { dayText } from '@/utils/night-text';
 import { todayRows, type Fold, type TodayRow } from '@/utils/today-rows';
 import type { Sections } from '@/utils/today-sections';
 
-// The watched nights follow the scroll in steps, so that each row does not send a message.
 const WATCH_STEP = 50;
 
 interface TodayListProps {
@@ -33,10 +33,7 @@ export function TodayList({ today, cards, marksOnly, unfolded, header }: TodayLi
   const { t } = useTranslation();
   const styles = useStyles();
   const [folds, setFolds] = useState<Partial<Record<Fold, boolean>>>({});
-  const [watchFrom, setWatchFrom] = useState(0);
-  const [onReach] = useState(
-    () => (index: number) => setWatchFrom(Math.max(0, Math.floor(index / WATCH_STEP) - 1) * WATCH_STEP),
-  );
+  const [watchFrom, onReach] = useWindowStart(WATCH_STEP);
 
   const { steady, touchHandlers } = useSteady(cards);
   const rows = todayRows(steady, {

@@ -67,24 +67,23 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 interface ChoiceProps<Value extends string> {
-  options: Record<Value, string>;
-  value: Value;
+  options: Partial<Record<Value, string>>;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
-/** A row of chips of which one is chosen. */
-export function ChipChoice<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+/** Chips of which one is chosen. */
+export function RadioChips<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
+  return (Object.entries(options) as [Value, string][]).map(([option, title]) => (
+    <Chip key={option} role="radio" title={title} active={option === value} onPress={() => onChange(option)} />
+  ));
+}
+
+/** The same, as a row of their own. */
+export function ChipChoice<Value extends string>(props: ChoiceProps<Value>) {
   return (
     <ChipRow>
-      {(Object.keys(options) as Value[]).map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          title={options[option]}
-          active={option === value}
-          onPress={() => onChange(option)}
-        />
-      ))}
+      <RadioChips {...props} />
     </ChipRow>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, type ScrollViewProps, type ViewToken } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, RefreshControl, type ScrollViewProps } from 'react-native';
+import { useViewableRows } from '@/hooks/use-window-start';
 import { GUTTER, layout, usePalette } from '@/styles/theme';
 
 export interface LongListProps<Row> extends Pick<
@@ -26,11 +27,7 @@ export function LongList<Row extends { key: string }>({
   ...props
 }: LongListProps<Row>) {
   const { action } = usePalette();
-  const [onViewableItemsChanged] = useState(
-    () =>
-      ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-        onReach(viewableItems[0]?.index ?? 0),
-  );
+  const onViewableItemsChanged = useViewableRows(onReach);
   return (
     <FlatList
       {...props}

@@ -24,7 +24,7 @@ export const accountApi = api.injectEndpoints({
     updateMe: build.mutation<Me, Input<'PATCH /me'>>({
       ...calls('PATCH /me'),
       onQueryStarted: keepProfile,
-      invalidatesTags: (me, _, { body }) => (me && 'universityId' in body ? ['Lists', 'Night', 'Alerts'] : []),
+      invalidatesTags: (me, _, { body }) => (me && 'universityId' in body ? ['Lists', 'Pins', 'Night', 'Alerts'] : []),
     }),
     lostMarks: build.mutation(lists('GET /me/lost-marks')),
     becomeOrganizer: build.mutation<Me, Input<'POST /me/organizer'>>({

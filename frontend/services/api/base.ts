@@ -51,10 +51,10 @@ function refusalOf(error: FetchBaseQueryError): Refusal {
   return (error.data as ProblemBody | null)?.error ?? { code: status === 413 ? 'too_large' : 'server_error' };
 }
 
-const callServer: BaseQueryFn<FetchArgs, unknown, Refusal> = async (request, api) => {
+const callServer: BaseQueryFn<FetchArgs, unknown, Refusal, object, { etag?: string }> = async (request, api) => {
   const { dispatch, getState } = api;
   const [token, askedAt] = [tokenIn(getState()), performance.now()];
-  const { data, error } = await fetchJson(request, api, {});
+  const { data, error, meta } = await fetchJson(request, api, {});
   // An answer for an account that has since signed out must not reach the next one.
   if (tokenIn(getState()) !== token) return { error: { code: 'no_session' } };
 
@@ -66,12 +66,13 @@ const callServer: BaseQueryFn<FetchArgs, unknown, Refusal> = async (request, api
 
   const { rest, counts } = splitCounts(data);
   if (Object.keys(counts).length > 0) dispatch(countsLoaded({ counts, askedAt }));
-  return { data: rest, meta: {} };
+  return { data: rest, meta: { etag: meta?.response?.headers.get('etag') ?? undefined } };
 };
 
 export const TOPICS = [
   'Me',
   'Lists',
+  'Pins',
   'Going',
   'Night',
   'Friends',

@@ -5,8 +5,8 @@ export type CatalogName = 'cities' | 'universities' | 'artists';
 export type Verdict = 'nights/:id/hide' | 'nights/:id/restore' | 'users/:id/dismiss';
 type CatalogInput = CityInput & UniversityInput & ArtistInput;
 
-const DECIDED = ['Reports', 'Lists', 'Night', 'Artists', 'Friends'] as const;
-const CATALOG_CHANGED = ['Catalog', 'Artists', 'Lists', 'Night', 'Reports'] as const;
+const DECIDED = ['Reports', 'Lists', 'Pins', 'Night', 'Artists', 'Friends'] as const;
+const CATALOG_CHANGED = ['Catalog', 'Artists', 'Lists', 'Pins', 'Night', 'Reports'] as const;
 
 export const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,5 +1,6 @@
 import type { OccurrenceRef } from '@nightlife/contract';
-import { api, call, composed, lists, onceFetched, pages, type Answer, type ApiState } from './base';
+import { api, call, composed, pages, type Answer, type ApiState } from './base';
+import { keptPin } from './pins';
 import { keptCard } from './today';
 
 export type NightView = Answer<'GET /nights/:id'>;
@@ -11,16 +12,13 @@ interface NightArgs {
 
 export const nightsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    pins: build.query({
-      ...lists('GET /nights/pins'),
-      providesTags: onceFetched('Lists'),
-      keepUnusedDataFor: Infinity,
-    }),
     searchNights: build.infiniteQuery({ ...pages('GET /nights/search'), providesTags: ['Lists'] }),
     night: build.query({
       ...composed((get, { id, date }: NightArgs, getState) => {
         // An occurrence that is known already is asked for by its number, and so is followed if it has moved.
-        const known = date ? (shownNight(getState(), { id, date }) ?? keptCard(getState(), id, date)) : undefined;
+        const known = date
+          ? (shownNight(getState(), { id, date }) ?? keptCard(getState(), id, date) ?? keptPin(getState(), id, date))
+          : undefined;
         return get('GET /nights/:id', known ? { id, sequence: known.sequence } : { id, occurrenceDate: date });
       }),
       providesTags: (_, __, { id }) => [{ type: 'Night', id }],

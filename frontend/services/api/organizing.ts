@@ -1,7 +1,7 @@
 import { api, calls, composed, lists, pages } from './base';
 
 // After a failure too: it may be only the answer that was lost.
-const AFTER_AN_EDIT = ['MyNights', 'Lists', 'Night', 'Artists'] as const;
+const AFTER_AN_EDIT = ['MyNights', 'Lists', 'Pins', 'Night', 'Artists'] as const;
 
 export const organizingApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -20,7 +20,7 @@ export const organizingApi = api.injectEndpoints({
     rereadNight: build.mutation(calls('GET /nights/:id')),
     impact: build.mutation(calls('GET /nights/:id/impact')),
     addresses: build.query(lists('GET /geo/search')),
-    describePoint: build.mutation(calls('GET /geo/point')),
+    point: build.query(calls('GET /geo/point')),
     uploadPoster: build.mutation(calls('POST /posters')),
     createNight: build.mutation({ ...calls('POST /nights'), invalidatesTags: AFTER_AN_EDIT }),
     updateNight: build.mutation({ ...calls('PATCH /nights/:id'), invalidatesTags: AFTER_AN_EDIT }),

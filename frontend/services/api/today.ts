@@ -70,6 +70,11 @@ export function shownToday(state: unknown, args: TodayArgs = {}): TodayList | un
   return todayApi.endpoints.today.select(args)(state as ApiState).data;
 }
 
+export function todayLoadedAt(state: unknown): number | undefined {
+  const today = shownToday(state);
+  return today && Date.parse(today.clock.now);
+}
+
 export const cardsOf = (today: Record<Section, Page<ListedCard>>) =>
   SECTIONS.flatMap((section) => today[section].items);
 
@@ -79,5 +84,8 @@ export function keptCards(state: unknown): ListedCard[] {
   return [...(today ? cardsOf(today) : []), ...(todayApi.endpoints.myGoing.select()(state as ApiState).data ?? [])];
 }
 
-export const keptCard = (state: unknown, id: string, date?: string) =>
-  keptCards(state).find((card) => card.id === id && card.occurrenceDate === (date ?? card.occurrenceDate));
+/** Without a date, any of that night's. */
+export const isOccurrence = (id: string, date?: string) => (one: Pick<ListedCard, 'id' | 'occurrenceDate'>) =>
+  one.id === id && one.occurrenceDate === (date ?? one.occurrenceDate);
+
+export const keptCard = (state: unknown, id: string, date?: string) => keptCards(state).find(isOccurrence(id, date));

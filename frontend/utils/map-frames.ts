@@ -1,0 +1,64 @@
+import { kmBetween, type Point } from '@nightlife/contract/distance';
+import { LIMITS } from '@nightlife/contract/vocabulary';
+
+/** In degrees, in GeoJSON's order. */
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+/** What a map shows. `zoom` is on the scale of 256-pixel tiles. */
+export interface MapView {
+  bounds: Bounds;
+  zoom: number;
+}
+
+export const MAX_ZOOM = 18;
+
+export const REGIONS = {
+  country: [-31.3, 32.4, -6.2, 42.2],
+  mainland: [-9.5, 36.95, -6.2, 42.15],
+  madeira: [-17.3, 32.4, -16.2, 33.2],
+  azores: [-31.3, 36.9, -25, 39.75],
+} satisfies Record<string, Bounds>;
+
+const KM_A_DEGREE = 111.2;
+const NEAR_KM = 5;
+const MOST_NEAR = 30;
+
+/** Holds every point, and `marginKm` around each. */
+export function boundsAround(points: Point[], marginKm = 0): Bounds {
+  const latMargin = marginKm / KM_A_DEGREE;
+  const lngMargin = latMargin / Math.cos((points[0]!.lat * Math.PI) / 180);
+  return points.reduce<Bounds>(
+    ([west, south, east, north], { lat, lng }) => [
+      Math.min(west, lng - lngMargin),
+      Math.min(south, lat - latMargin),
+      Math.max(east, lng + lngMargin),
+      Math.max(north, lat + latMargin),
+    ],
+    [Infinity, Infinity, -Infinity, -Infinity],
+  );
+}
+
+export const holds = ([west, south, east, north]: Bounds, { lat, lng }: Point) =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
+
+/** The person and their nearest nights, or nothing if no night is near. */
+export function boundsNear(origin: Point, nights: Point[]): Bounds | undefined {
+  const near = nights
+    .map((night) => ({ night, km: kmBetween(origin, night) }))
+    .filter(({ km }) => km <= LIMITS.nearbyKm)
+    .sort((a, b) => a.km - b.km);
+  if (!near[0]) return undefined;
+  const reach = Math.max(NEAR_KM, 1.5 * near[0].km);
+  return boundsAround(
+    [origin, ...near.slice(0, MOST_NEAR).flatMap(({ night, km }) => (km <= reach ? night : []))],
+    0.3,
+  );
+}
+
+/** Whether a map shows somewhere else than before, and has not only changed its size. */
+export function hasMoved({ bounds: a, zoom }: MapView, after: MapView): boolean {
+  const b = after.bounds;
+  const shift = (axis: 0 | 1) =>
+    Math.abs(a[axis] + a[axis + 2]! - b[axis] - b[axis + 2]!) / 2 / (a[axis + 2]! - a[axis]);
+  return Math.abs(zoom - after.zoom) > 0.1 || shift(0) > 0.1 || shift(1) > 0.1;
+}
