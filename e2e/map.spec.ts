@@ -39,6 +39,9 @@ test("nights at one venue share a pin, whose sheet has Today's cards, Details an
   await expect(text(page, '2 nights here')).toBeVisible();
   await choose(page, 'Madeira');
   await expect(text(page, '2 nights here')).toBeHidden();
+  await expect(page.getByRole('radio', { name: 'Madeira' })).toBeChecked();
+  await button(page, 'Zoom out').click();
+  await expect(page.getByRole('radio', { name: 'Madeira' })).not.toBeChecked();
 });
 
 test("it opens on the whole country when no night is near, a bubble parts on a tap, and Today's chips apply", async ({
@@ -80,10 +83,10 @@ test('without tiles, names never cover each other or a pin, and a mini map shows
 }) => {
   for (const km of [0.3, 0.8, 3]) await site.publish(kmNorthOf(PORTO, km));
   const inTown = await site.publish(PORTO);
-  const remote = await site.publish({ lat: 39.65, lng: -7.3 });
+  const remote = await site.publish({ lat: 37.6, lng: -7.9 });
   const page = await open(await site.member({ city: 'Porto' }), { path: '/map' });
   const overlaps = () =>
-    page.locator('.map-name, .map-mark span').evaluateAll((all) => {
+    page.locator('.map-name, .map-mark span, .leaflet-control').evaluateAll((all) => {
       const touch = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
       const names = all.filter((one) => one.matches('.map-name'));
       const covered = (name) =>
@@ -103,9 +106,10 @@ test('without tiles, names never cover each other or a pin, and a mini map shows
 
   await page.goto(`/nights/${inTown.id}`);
   await expect(page.getByTestId('mini-map').locator('.map-name.spot').first()).toBeVisible();
+  expect(await overlaps()).toEqual([]);
   await page.goto(`/nights/${remote.id}`);
-  await page.waitForResponse('**/api/v1/config');
   await expect(button(page, 'Directions')).toBeVisible();
+  await page.waitForLoadState('networkidle');
   await expect(page.getByTestId('mini-map')).toHaveCount(0);
 });
 

@@ -55,10 +55,18 @@ export function boundsNear(origin: Point, nights: Point[]): Bounds | undefined {
   );
 }
 
+const AXES = [0, 1];
+const span = (bounds: Bounds, axis: number) => bounds[axis + 2]! - bounds[axis]!;
+const middle = (bounds: Bounds, axis: number) => bounds[axis]! + span(bounds, axis) / 2;
+const centredOn = (shown: Bounds, other: Bounds) =>
+  AXES.every((axis) => Math.abs(middle(shown, axis) - middle(other, axis)) <= 0.1 * span(shown, axis));
+
 /** Whether a map shows somewhere else than before, and has not only changed its size. */
-export function hasMoved({ bounds: a, zoom }: MapView, after: MapView): boolean {
-  const b = after.bounds;
-  const shift = (axis: 0 | 1) =>
-    Math.abs(a[axis] + a[axis + 2]! - b[axis] - b[axis + 2]!) / 2 / (a[axis + 2]! - a[axis]);
-  return Math.abs(zoom - after.zoom) > 0.1 || shift(0) > 0.1 || shift(1) > 0.1;
+export const hasMoved = (before: MapView, after: MapView) =>
+  Math.abs(before.zoom - after.zoom) > 0.1 || !centredOn(before.bounds, after.bounds);
+
+/** Whether a map still looks at `bounds`: neither dragged away, nor zoomed a step in or out. */
+export function isFraming({ bounds: shown }: MapView, bounds: Bounds): boolean {
+  const filled = Math.max(...AXES.map((axis) => span(bounds, axis) / span(shown, axis)));
+  return filled > 0.5 && filled < 1.25 && centredOn(shown, bounds);
 }

@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { forDevice } from '@/services/api/pins';
 import { gather } from './bubbles';
 import { boundsNear, holds, MAX_ZOOM, REGIONS } from './map-frames';
-import { placeNames } from './name-placing';
-
+\1import { groupByCity } from './pin-order';\n
 const check = (property) => fc.assert(property, { seed: 2027 });
 const COIMBRA = { lat: 40.2, lng: -8.42 };
 const kmNorth = (km) => ({ lat: COIMBRA.lat + km / 111.195, lng: COIMBRA.lng });
@@ -65,4 +64,12 @@ test('a device keeps the soonest 2,000 pins, without the tag that stands for all
   const items = Array.from({ length: 2001 }, (_, at) => ({ startAt: new Date(1e9 - at * 1000).toISOString() }));
   expect(forDevice({ items, etag: 'tag', loadedAt: 1 })).toEqual({ items: items.slice(1).reverse(), loadedAt: 1 });
   expect(forDevice({ items: items.slice(1), etag: 'tag' }).etag).toBe('tag');
+});
+
+test("a city's nights are listed nearest first, and without a position soonest first", () => {
+  const night = (title, lat, day) => ({ title, lat, lng: -8.4, cityId: 'coimbra', startAt: `2027-01-${day}T23:00Z` });
+  const pins = [night('Near, later', 40.2, 16), night('Far', 40.25, 14), night('Near', 40.2, 15)];
+  const titlesFrom = (position) => groupByCity(pins, [], position, position)[0].nights.map(({ title }) => title);
+  expect(titlesFrom({ lat: 40.19, lng: -8.4 })).toEqual(['Near', 'Near, later', 'Far']);
+  expect(titlesFrom(undefined)).toEqual(['Far', 'Near', 'Near, later']);
 });

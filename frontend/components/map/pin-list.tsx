@@ -1,10 +1,10 @@
 import type { Pin } from '@nightlife/contract';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { LongList } from '@/components/ui/long-list';
 import { Heading } from '@/components/ui/text';
 import { useCities } from '@/hooks/use-me';
 import { usePinCards } from '@/hooks/use-pin-cards';
-import { useOrigin } from '@/hooks/use-place';
+import { useOrigin, usePlace } from '@/hooks/use-place';
 import { useSteady } from '@/hooks/use-steady';
 import { occurrenceKey } from '@/utils/occurrence-key';
 import { groupByCity } from '@/utils/pin-order';
@@ -22,7 +22,9 @@ export function PinList({
   header: ReactElement;
   onRefresh: () => PromiseLike<unknown>;
 }) {
-  const { steady, touchHandlers } = useSteady(groupByCity(pins, useCities() ?? [], useOrigin()));
+  const [cities, origin, { point }] = [useCities(), useOrigin(), usePlace()];
+  const groups = useMemo(() => groupByCity(pins, cities ?? [], origin, point), [pins, cities, origin, point]);
+  const { steady, touchHandlers } = useSteady(groups);
   const rows = steady.flatMap(({ cityId, name, nights }): Row[] => [
     { key: cityId, city: name },
     ...nights.map((pin) => ({ key: occurrenceKey(pin), pin })),

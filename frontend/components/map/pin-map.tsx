@@ -7,7 +7,7 @@ import { useMapFrame } from '@/hooks/use-map-frame';
 import { usePlace } from '@/hooks/use-place';
 import { layout } from '@/styles/theme';
 import { gather, type Bubble } from '@/utils/bubbles';
-import { hasMoved, type MapView } from '@/utils/map-frames';
+import { hasMoved, isFraming, type MapView } from '@/utils/map-frames';
 import { byStart } from '@/utils/pin-order';
 import { PinSheet } from './pin-sheet';
 import { VenueMap } from './venue-map';
@@ -45,7 +45,11 @@ export function PinMap({
   const listed = (picked && pins?.filter((pin) => picked.keys.has(keyOf(pin))).sort(byStart)) ?? NO_PINS;
   return (
     <>
-      <ChipChoice options={regions} value={region} onChange={showRegion} />
+      <ChipChoice
+        options={regions}
+        value={view && !isFraming(view, frame.bounds) ? undefined : region}
+        onChange={showRegion}
+      />
       <View style={[layout.fill, { overflow: 'hidden' }]}>
         <VenueMap
           token={token}

@@ -58,7 +58,7 @@ export function FriendsPart() {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.padded, layout.stack]}
       ListHeaderComponent={
-        <View style={layout.stack}>
+        <View style={[layout.stack, { marginBottom: 12 }]}>
           <SearchField
             label={t('friends.search')}
             placeholder={t('friends.searchPlaceholder')}

@@ -1,5 +1,5 @@
 import { canvas, geoJSON, layerGroup } from 'leaflet';
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-leaflet';
 import { feature } from 'topojson-client';
@@ -18,7 +18,8 @@ export function BaseLand() {
   const palette = usePalette();
   const attribution = `<a href="${legalUrl('credits', useLanguage())}" target="_blank">${t('map.credits')}</a>`;
 
-  useEffect(() => {
+  // Before the names are placed, which keep clear of its credits.
+  useLayoutEffect(() => {
     const shades = [palette.land, palette.landWarm, palette.landCool];
     const renderer = canvas({ padding: 0.5 });
     const draw = (area: 'portugal' | 'abroad', color: string, fillOf: (shade: number) => string) =>
