@@ -84,3 +84,10 @@ test('a screen whose bundle went with the old release loads the new one', async 
   await expect(field(page, 'Display name')).toBeVisible();
   proxy.close();
 });
+
+test('while its script is on the way, the page shows the name and fetches the language', async ({ open }) => {
+  const page = await open();
+  await page.route('**/index-*.js', () => {});
+  await Promise.all([page.waitForRequest('**/en-*.js'), page.reload({ waitUntil: 'commit' })]);
+  await expect(text(page, 'Nightlife Guide')).toBeVisible();
+});

@@ -104,6 +104,24 @@ test('a night: going, follow, report and the filters', async ({ site, open }) =>
   await expectOnce(inDialog(page, 'Send report'), 'POST /nights/*/report');
 });
 
+test('sharing a night or an invitation opens one sheet, and a poster or a pin stays open', async ({ site, open }) => {
+  const night = await site.publish();
+  const prepare = (blank) =>
+    blank.addInitScript(() => (navigator.share = async () => void (window.sheets = (window.sheets ?? 0) + 1)));
+  const page = await open(await site.member(), { path: '/profile/friends', prepare });
+  await expectOnce(button(page, 'Invite a friend'));
+  expect(await page.evaluate('sheets')).toBe(1);
+  await page.goto(`/nights/${night.id}`);
+  await expectOnce(button(page, 'Share'));
+  expect(await page.evaluate('sheets')).toBe(1);
+  await expectOnce(button(page, 'Enlarge the poster'));
+  await expect(inDialog(page, 'Close')).toBeVisible();
+  await page.goto('/map');
+  await expectOnce(button(page, /1 night$/));
+  await expect(button(page, 'Details, Test night')).toBeVisible();
+  expect(new URL(page.url()).pathname).toBe('/map');
+});
+
 test('Profile: name, university, city, alerts, password, recovery code, terms and deletion', async ({ site, open }) => {
   const page = await open(await site.member(), { path: '/profile' });
   await field(page, 'Display name').fill('Renamed Person');

@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { kmBetween } from '@nightlife/contract/distance';
 import { foldText } from '@nightlife/contract/search-text';
-import type { Feature, FeatureCollection, MultiPolygon, Position } from 'geojson';
+import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature, mesh, neighbors, quantize } from 'topojson-client';
 import { topology } from 'topojson-server';
 import { presimplify, simplify } from 'topojson-simplify';
@@ -38,7 +38,7 @@ const [coarse, fine] = ['50m', '10m'].map((scale) =>
 ) as [Atlas, Atlas];
 const nameOf = (country: { properties?: object | null }) => (country.properties as { name: string }).name;
 
-function landAbroad(): Feature<MultiPolygon> {
+function landAbroad(): Feature<Polygon>[] {
   const polygonsOf = (atlas: Atlas, wanted: (name: string) => boolean) =>
     feature(atlas, atlas.objects.countries)
       .features.filter((country) => wanted(nameOf(country)))
@@ -58,25 +58,40 @@ function landAbroad(): Feature<MultiPolygon> {
   ).coordinates;
   const southwards = border![0]![1]! > border!.at(-1)![1]! ? border! : border!.toReversed();
   const underPortugal = [...southwards, [-7.8, 37.4], [-8.4, 41.6], southwards[0]!];
-  const coordinates = [...polygonsOf(fine, (name) => name === 'Spain'), ...others, [underPortugal]];
-  return { type: 'Feature', properties: {}, geometry: { type: 'MultiPolygon', coordinates } };
+  const polygons = [...polygonsOf(fine, (name) => name === 'Spain'), ...others, [underPortugal]];
+  return polygons.map((coordinates) => ({
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'Polygon', coordinates },
+  }));
 }
 
+/** Rounded outwards. */
+function boundsOf({ geometry }: Feature) {
+  const numbers = (geometry as MultiPolygon).coordinates.flat(3);
+  const axes = [0, 1].map((axis) => numbers.filter((_, at) => at % 2 === axis));
+  return [
+    ...axes.map((all) => Math.floor(100 * Math.min(...all)) / 100),
+    ...axes.map((all) => Math.ceil(100 * Math.max(...all)) / 100),
+  ];
+}
+
+/** Each part has its bounds, and each municipality a shade that few of its neighbours have. */
 function land() {
-  const portugal = readJson<FeatureCollection>(dataFile('municipalities.geojson'));
-  const whole = topology({ portugal, abroad: landAbroad() }) as Topology<{
-    portugal: GeometryCollection<{ shade: number }>;
-  }>;
-  const { geometries } = whole.objects.portugal;
+  const municipalities = readJson<FeatureCollection>(dataFile('municipalities.geojson')).features;
+  const features = [...municipalities, ...landAbroad()];
+  const parts: FeatureCollection = { type: 'FeatureCollection', features };
+  const whole = topology({ parts }) as Topology<{ parts: GeometryCollection<object> }>;
+  const { geometries } = whole.objects.parts;
   const shades: number[] = [];
-  neighbors(geometries).forEach((around, at) => {
+  neighbors(geometries.slice(0, municipalities.length)).forEach((around, at) => {
     const clashes = Array.from(
       { length: SHADES },
       (_, shade) => around.filter((other) => shades[other] === shade).length,
     );
     shades[at] = clashes.indexOf(Math.min(...clashes));
-    geometries[at]!.properties = { shade: shades[at] };
   });
+  geometries.forEach((part, at) => (part.properties = { bounds: boundsOf(features[at]!), shade: shades[at] }));
   return quantize(simplify(presimplify(whole as never), LEAST_DETAIL), 4e5);
 }
 

@@ -8,16 +8,18 @@ import { connectLive } from '@/services/live';
 import { keepAppOffline } from '@/services/releases';
 import { useAppDispatch, useAppSelector, useOffline } from './use-store';
 
+const DRAWING_MS = 100;
 const LIST_WAIT_MS = 1500;
 const IDLE_AFTER_MS = 3000;
 const PINS_EVERY_MS = 10 * 60_000;
 
-function useElapsed(ms: number): boolean {
+function useElapsed(ms: number, started = true): boolean {
   const [elapsed, setElapsed] = useState(false);
   useEffect(() => {
+    if (!started) return;
     const timer = setTimeout(setElapsed, ms, true);
     return () => clearTimeout(timer);
-  }, [ms]);
+  }, [ms, started]);
   return elapsed;
 }
 
@@ -27,7 +29,7 @@ export function useBackgroundWork() {
   const token = useAppSelector((state) => state.session.token);
   const offline = useOffline();
   const listed = useAppSelector((state) => Boolean(shownToday(state)?.asked));
-  const drawn = useElapsed(LIST_WAIT_MS) || listed;
+  const drawn = [useElapsed(DRAWING_MS, listed), useElapsed(LIST_WAIT_MS)].includes(true);
   const idle = useElapsed(IDLE_AFTER_MS);
 
   // Held here, so that the map works offline for someone who has only used Today.
@@ -37,8 +39,6 @@ export function useBackgroundWork() {
   });
   useEffect(() => (token && drawn ? dispatch(connectLive(token)) : undefined), [token, drawn, dispatch]);
   useEffect(() => {
-    if (Platform.OS !== 'web' || offline || !drawn) return;
-    // A night must open from the list even if the network goes at once.
-    void (idle ? preloadBundles().then(keepAppOffline) : preloadBundles(['night']));
-  }, [drawn, idle, offline]);
+    if (Platform.OS === 'web' && idle && !offline) void preloadBundles().then(keepAppOffline);
+  }, [idle, offline]);
 }

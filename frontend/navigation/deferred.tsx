@@ -15,8 +15,8 @@ async function load<Name extends keyof Bundles>(name: Name) {
 }
 
 /** Fetches what Today does not need, so that it is there if the network goes. */
-export async function preloadBundles(names = Object.keys(bundles) as (keyof Bundles)[]) {
-  for (const name of names) await load(name).catch(() => {});
+export async function preloadBundles() {
+  for (const name of Object.keys(bundles) as (keyof Bundles)[]) await load(name).catch(() => {});
 }
 
 /** A component from a bundle that loads later. Unlike `React.lazy`, it can try again after a failure. */

@@ -8,6 +8,7 @@ import { useKeptFresh } from '@/hooks/use-kept-fresh';
 import { useLocating } from '@/hooks/use-locating';
 import { usePushes } from '@/hooks/use-pushes';
 import { useAppSelector } from '@/hooks/use-store';
+import { NightScreen } from '@/screens/night';
 import { TodayScreen } from '@/screens/today';
 import { accountApi } from '@/services/api/account';
 import { catalogApi } from '@/services/api/catalog';
@@ -23,7 +24,6 @@ import { TabPill } from './tab-pill';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const NightScreen = deferred('night', 'NightScreen');
 const MapScreen = deferred('map', 'MapScreen');
 const ArtistsScreen = deferred('screens', 'ArtistsScreen');
 const ArtistScreen = deferred('screens', 'ArtistScreen');

@@ -3,7 +3,6 @@
 export const bundles = {
   english: async () => require('@/locales/en') as typeof import('@/locales/en'),
   socket: async () => require('./socket-client') as typeof import('./socket-client'),
-  night: async () => require('@/screens/night') as typeof import('@/screens/night'),
   screens: async () => require('@/screens/deferred') as typeof import('@/screens/deferred'),
   map: async () => require('@/screens/deferred-map') as typeof import('@/screens/deferred-map'),
   sheet: async () => require('@/components/ui/list-sheet') as typeof import('@/components/ui/list-sheet'),

@@ -3,7 +3,6 @@
 export const bundles = {
   english: () => import('@/locales/en'),
   socket: () => import('./socket-client'),
-  night: () => import('@/screens/night'),
   screens: () => import('@/screens/deferred'),
   map: () => import('@/screens/deferred-map'),
   sheet: () => import('@/components/ui/list-sheet'),

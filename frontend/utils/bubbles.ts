@@ -1,7 +1,7 @@
 import type { Pin } from '@nightlife/contract';
 import type { Point } from '@nightlife/contract/distance';
 import Supercluster from 'supercluster';
-import { MAX_ZOOM, type MapView } from './map-frames';
+import { MAX_ZOOM, withSurroundings, type MapView } from './map-frames';
 
 // In pixels. A bubble is drawn at its nights' centre, so this is well over its size.
 const GATHER_WITHIN = 56;
@@ -25,12 +25,8 @@ export function gather(pins: Pin[]): (view: MapView) => Bubble[] {
     })),
   );
 
-  return ({ bounds: [west, south, east, north], zoom }) => {
-    const [aside, above] = [(east - west) / 2, (north - south) / 2];
-    const found = index.getClusters(
-      [west - aside, south - above, east + aside, north + above],
-      Math.min(zoom, MAX_ZOOM),
-    );
+  return ({ bounds, zoom }) => {
+    const found = index.getClusters(withSurroundings(bounds), Math.min(zoom, MAX_ZOOM));
     return found.map(({ geometry, properties }) => {
       const [lng, lat] = geometry.coordinates as [number, number];
       if (!('cluster' in properties)) {

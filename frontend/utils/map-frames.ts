@@ -41,6 +41,14 @@ export function boundsAround(points: Point[], marginKm = 0): Bounds {
 export const holds = ([west, south, east, north]: Bounds, { lat, lng }: Point) =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 
+export const overlap = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+
+/** A view and half of it again on every side, which a drag can bring into sight. */
+export function withSurroundings([west, south, east, north]: Bounds): Bounds {
+  const [aside, above] = [(east - west) / 2, (north - south) / 2];
+  return [west - aside, south - above, east + aside, north + above];
+}
+
 /** The person and their nearest nights, or nothing if no night is near. */
 export function boundsNear(origin: Point, nights: Point[]): Bounds | undefined {
   const near = nights

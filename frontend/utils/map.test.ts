@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { forDevice } from '@/services/api/pins';
 import { gather } from './bubbles';
 import { boundsNear, holds, MAX_ZOOM, REGIONS } from './map-frames';
-\1import { groupByCity } from './pin-order';\n
+import { placeNames } from './name-placing';
+import { groupByCity } from './pin-order';
+
 const check = (property) => fc.assert(property, { seed: 2027 });
 const COIMBRA = { lat: 40.2, lng: -8.42 };
 const kmNorth = (km) => ({ lat: COIMBRA.lat + km / 111.195, lng: COIMBRA.lng });

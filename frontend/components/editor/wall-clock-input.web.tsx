@@ -1,8 +1,7 @@
-import { RADII, usePalette } from '@/styles/theme';
+import { useBrowserControlStyle } from '@/components/ui/browser-control';
 import type { WallClockInputProps } from './wall-clock-input';
 
 export function WallClockInput({ label, value, onChange, disabled }: WallClockInputProps) {
-  const { text, surface, outline } = usePalette();
   return (
     <input
       type="datetime-local"
@@ -11,15 +10,7 @@ export function WallClockInput({ label, value, onChange, disabled }: WallClockIn
       value={value}
       disabled={disabled}
       onChange={(event) => onChange(event.target.value)}
-      style={{
-        height: 46,
-        padding: '0 14px',
-        font: '16px system-ui, sans-serif',
-        color: text,
-        background: surface,
-        border: `1px solid ${outline}`,
-        borderRadius: RADII.control,
-      }}
+      style={useBrowserControlStyle()}
     />
   );
 }

@@ -1,4 +1,3 @@
-import type { Map as LeafletMap } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { MAX_ZOOM, type Bounds, type MapView } from '@/utils/map-frames';
 import { BaseLand } from './leaflet/base-land';
 import { BaseNames, hasNamesIn } from './leaflet/base-names';
 import { mapStyle } from './leaflet/map-style';
+import { viewOf } from './leaflet/map-view';
 import { MapboxTiles } from './leaflet/mapbox-tiles';
 import { HereDot, MarkMarker } from './leaflet/markers';
 import type { MapMark, VenueMapProps } from './map-props';
@@ -68,11 +68,6 @@ export function VenueMap<Mark extends MapMark>({
       </MapContainer>
     </div>
   );
-}
-
-function viewOf(map: LeafletMap): MapView {
-  const bounds = map.getBounds();
-  return { bounds: [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()], zoom: map.getZoom() };
 }
 
 function Framing({

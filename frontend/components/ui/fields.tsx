@@ -1,8 +1,8 @@
-import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette, useSurfaces } from '@/styles/theme';
 import { Icon, type IconName } from './icon';
+import { Select, type SelectProps } from './select';
 import { Words } from './text';
 
 export interface FieldProps {
@@ -81,37 +81,24 @@ export function SearchField(props: FieldProps & TextInputProps & { placeholder: 
   );
 }
 
-interface SelectProps extends FieldProps {
+interface SelectFieldProps extends FieldProps, Omit<SelectProps, 'value'> {
   /** Shown while nothing is chosen. */
   prompt: string;
-  options: { id: string; name: string }[];
   value: string | null | undefined;
-  onChange: (id: string) => void;
-  disabled?: boolean;
 }
 
-export function SelectField({ prompt, options, value, onChange, disabled, ...field }: SelectProps) {
-  const { text, surface } = usePalette();
-  const { control } = useSurfaces();
-  const itemStyle = { color: text, backgroundColor: surface };
-  const picker = (
-    <Picker
-      aria-label={field.label}
-      selectedValue={value ?? ''}
-      onValueChange={(id) => id && onChange(id)}
-      enabled={!disabled}
-      dropdownIconColor={text}
-      itemStyle={{ color: text }}
-      style={Platform.OS === 'web' ? control : { color: text }}
-    >
-      {!value && <Picker.Item value="" label={prompt} style={itemStyle} />}
-      {options.map(({ id, name }) => (
-        <Picker.Item key={id} value={id} label={name} style={itemStyle} />
-      ))}
-    </Picker>
+export function SelectField({ prompt, options, value, onChange, disabled, ...field }: SelectFieldProps) {
+  return (
+    <Field {...field}>
+      <Select
+        label={field.label}
+        options={value ? options : [{ id: '', name: prompt }, ...options]}
+        value={value ?? ''}
+        onChange={(id) => id && onChange(id)}
+        disabled={disabled}
+      />
+    </Field>
   );
-  // The phones' own pickers take no border.
-  return <Field {...field}>{Platform.OS === 'web' ? picker : <View style={control}>{picker}</View>}</Field>;
 }
 
 const styles = StyleSheet.create({
