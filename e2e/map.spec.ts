@@ -77,6 +77,30 @@ test("it opens on the whole country when no night is near, a bubble parts on a t
   await expectMarks(page, ['Saturday, 1 night', 'Tonight, 1 night']);
 });
 
+test('a map left open follows a deletion, a limit and a new night, and offline drops the nights that end', async ({
+  site,
+  open,
+}) => {
+  const [deleted, limited] = [await site.publish({ title: 'Deleted' }), await site.publish({ title: 'Limited' })];
+  await site.publish({ title: 'Ending', startAt: '2027-01-14T23:10' });
+  const page = await open(await site.member(), { path: '/map' });
+  await button(page, /3 nights$/).click();
+  await expect(cards(page)).toHaveCount(3);
+
+  await site.host.delete(`/nights/${deleted.id}`);
+  await site.host.patch(`/nights/${limited.id}`, { universityIds: [site.universities.UP] });
+  await site.publish({ venueName: 'New', ...kmNorthOf(COIMBRA, 0.3), startAt: '2027-01-16T23:00' });
+  await site.wait(page, 61);
+  await expect(cards(page)).toHaveText([/Ending/]);
+  await expect(marks(page)).toHaveCount(2);
+
+  await page.route('**/api/v1/**', (route) => route.abort());
+  await site.wait(page, 24 * 3600);
+  await expectMarks(page, ['New, 1 night']);
+  await expect(cards(page)).toHaveCount(0);
+  await expect(text(page, /^Offline/)).toBeVisible();
+});
+
 test('without tiles, names never cover each other or a pin, and a mini map shows surroundings or is left out', async ({
   site,
   open,

@@ -57,9 +57,13 @@ export function placeNames<Name extends WantedName>(names: Name[], marks: Box[],
   const unnamed = new Set(marks);
   return names.flatMap((name) => {
     const { x, y, width, height, dotted } = name;
-    const centred = { left: x - width / 2, top: y - height / 2, width, height };
+    const slidIn = (box: Box) => ({
+      ...box,
+      left: Math.max(area.left, Math.min(box.left, area.left + area.width - width)),
+    });
+    const centred = slidIn({ left: x - width / 2, top: y - height / 2, width, height });
     const mark = dotted ? undefined : [...unnamed].find((one) => overlap(one, centred));
-    const places: Place[] = dotted ? besideDot(name) : mark ? around(mark, name) : [centred];
+    const places: Place[] = dotted ? besideDot(name) : mark ? around(mark, name).map(slidIn) : [centred];
     const box = places.find((place) => isInside(place, area) && !taken.some((other) => overlap(place, other)));
     if (!box) return [];
     taken.push(box);

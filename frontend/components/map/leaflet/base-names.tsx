@@ -18,6 +18,7 @@ const NAMES = baseMap.names as [
 // A name for about so many square pixels, which keeps a crowded view readable.
 const AREA_A_NAME = 6500;
 const MOST_TRIED = 400;
+const EDGE = 4;
 
 const ruler = document.createElement('canvas').getContext('2d')!;
 const namesIn = (bounds: Bounds, zoom = Infinity) =>
@@ -64,10 +65,10 @@ export function BaseNames({ view, marks, here }: { view: MapView; marks: MapMark
         };
       });
     const placed = placeNames(wanted, taken, controls, {
-      left: corner.x,
-      top: corner.y,
-      width: size.x,
-      height: size.y,
+      left: corner.x + EDGE,
+      top: corner.y + EDGE,
+      width: size.x - 2 * EDGE,
+      height: size.y - 2 * EDGE,
     });
 
     // Plain elements in one of Leaflet's panes, which moves them with the map.
