@@ -1,5 +1,4 @@
 import { kmBetween, type Point } from '@nightlife/contract/distance';
-import { uniqWith } from 'es-toolkit';
 import { readQuery, wordsOfPlace } from './address-words';
 import { KINDS, loadGazetteer, readRow, roughKmFrom, type Gazetteer } from './gazetteer';
 import { POINTS, scoreRows } from './scoring';
@@ -14,27 +13,43 @@ export interface MoreRows {
   standingOf: (row: number) => 'own' | 'shared' | undefined;
 }
 
-export type Match = ReturnType<typeof readRow>;
+/** `fromOthers` is a venue that only other people's nights have. */
+export type Match = ReturnType<typeof readRow> & { fromOthers: boolean };
+
+/** Keeps each place once, at its best rank. One wrong pin must not move a known venue for everyone. */
+export function mergeRepeats<Found extends { fromOthers: boolean }>(
+  ranked: Found[],
+  isSame: (a: Found, b: Found) => boolean,
+): Found[] {
+  const kept: Found[] = [];
+  for (const found of ranked) {
+    const at = kept.findIndex((other) => isSame(other, found));
+    if (at === -1) kept.push(found);
+    else if (kept[at]!.fromOthers && !found.fromOthers) kept[at] = found;
+  }
+  return kept;
+}
 
 /** Scans every row, which takes a few milliseconds and needs no index. Exact matches come before guesses. */
 export function searchAddresses(text: string, origin?: Point, more?: MoreRows): Match[] {
   const query = readQuery(text);
-  const best: { gazetteer: Gazetteer; row: number; score: number }[] = [];
+  const best: { gazetteer: Gazetteer; row: number; score: number; fromOthers: boolean }[] = [];
 
   function search(gazetteer: Gazetteer, standingOf?: MoreRows['standingOf']) {
     scoreRows(gazetteer, query, origin, (row, points) => {
-      const standing = standingOf ? standingOf(row) : 'shared';
+      const standing = standingOf ? standingOf(row) : 'bundled';
       const score = standing === 'own' ? points + POINTS.own : points;
       if (!standing || (best.length === CANDIDATES && score <= best[CANDIDATES - 1]!.score)) return;
-      best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, { gazetteer, row, score });
+      const candidate = { gazetteer, row, score, fromOthers: standing === 'shared' };
+      best.splice(best.findLastIndex((other) => other.score >= score) + 1, 0, candidate);
       if (best.length > CANDIDATES) best.pop();
     });
   }
 
   search(loadGazetteer());
   if (more) search(more.gazetteer, more.standingOf);
-  const matches = best.map(({ gazetteer, row }) => readRow(gazetteer, row));
-  return uniqWith(
+  const matches = best.map(({ gazetteer, row, fromOthers }) => ({ ...readRow(gazetteer, row), fromOthers }));
+  return mergeRepeats(
     matches.map((match) => ({ ...match, words: wordsOfPlace(match.name.replace(/\(.*\)/, '')) })),
     isSamePlace,
   );

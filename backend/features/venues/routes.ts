@@ -1,8 +1,7 @@
-import type { AddressMatch } from '@nightlife/contract';
 import { foldText } from '@nightlife/contract/search-text';
 import { uniqBy } from 'es-toolkit';
 import { cities, type CityRow } from '@/database/schema';
-import { nearestNamed, searchAddresses, type Match } from '@/features/geo/address-search';
+import { mergeRepeats, nearestNamed, searchAddresses, type Match } from '@/features/geo/address-search';
 import { locate } from '@/features/geo/borders';
 import { cityFor, requirePortugal, venueCity } from '@/features/geo/venue-city';
 import type { Services, SomeHandlers } from '@/features/routing';
@@ -12,7 +11,7 @@ import { createKnownVenues } from './known-venues';
 
 const MOST_MATCHES = 10;
 
-function describeMatch({ name, within, isVenue, lat, lng }: Match, catalog: CityRow[]): AddressMatch[] {
+function describeMatch({ name, within, isVenue, lat, lng, fromOthers }: Match, catalog: CityRow[]) {
   const whereabouts = locate({ lat, lng });
   const city = whereabouts && cityFor({ lat, lng }, whereabouts, catalog);
   if (!city) return [];
@@ -21,7 +20,7 @@ function describeMatch({ name, within, isVenue, lat, lng }: Match, catalog: City
     uniqBy(texts.flatMap((text) => text.split(', ')).filter(Boolean), foldText).join(', ');
   const { municipality } = whereabouts;
   const venue = isVenue ? { name, address: parts(within, municipality) } : null;
-  return [{ label: parts(name, within, municipality), venue, lat, lng, cityId: city.id }];
+  return [{ label: parts(name, within, municipality), venue, lat, lng, cityId: city.id, fromOthers }];
 }
 
 export function venueRoutes({ db }: Services) {
@@ -34,7 +33,7 @@ export function venueRoutes({ db }: Services) {
       const origin = lat === undefined || lng === undefined ? city : { lat, lng };
       const matches = searchAddresses(q, origin, await venuesKnownTo(viewer.id));
       const described = matches.flatMap((match) => describeMatch(match, catalog));
-      return whole(uniqBy(described, ({ label }) => label).slice(0, MOST_MATCHES));
+      return whole(mergeRepeats(described, (a, b) => a.label === b.label).slice(0, MOST_MATCHES));
     },
 
     describePoint: async ({ query }) => ({

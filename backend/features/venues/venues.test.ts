@@ -80,6 +80,15 @@ describe('the venues of nights', () => {
     expect((await found(other))[0]).toBe('Zumbizarro, Coimbra');
   });
 
+  test.each([0.3, 2])('do not move a bundled venue for others when one night has it %d km off', async (km) => {
+    const [{ venue, ...bundled }] = await search('teatro academico gil vicente');
+    const organizer = await site.organizer();
+    const moved = kmNorthOf(bundled, km);
+    await organizer.publish({ venueName: venue.name, address: venue.address, ...moved });
+    expect((await search('teatro academico gil vicente'))[0]).toEqual({ venue, ...bundled });
+    expect((await organizer.list('/geo/search?q=teatro+academico+gil+vicente'))[0].lat).toBeCloseTo(moved.lat, 5);
+  });
+
   test('teach others nothing from the moment their night is a draft, limited, hidden or deleted', async () => {
     const [organizer, other, moderator] = [
       await site.organizer(),
