@@ -27,7 +27,9 @@
       #splash {
         margin: auto;
         color: #fff;
-        font: 800 22px system-ui, sans-serif;
+        font:
+          800 22px system-ui,
+          sans-serif;
         text-align: center;
       }
       #splash img {
@@ -37,6 +39,8 @@
     </style>
   </head>
   <body>
-    <div id="root"><div id="splash"><img src="/icons/180.png" alt="" width="120" height="120" />Nightlife Guide</div></div>
+    <div id="root">
+      <div id="splash"><img src="/icons/180.png" alt="" width="120" height="120" />Nightlife Guide</div>
+    </div>
   </body>
 </html>
